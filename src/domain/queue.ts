@@ -1,0 +1,45 @@
+import { getAvailability, type QueueQuery } from './availability';
+import { calculateScore } from './score';
+import type { Task } from './task';
+import { getWallClock } from './time';
+
+/** The tie-break order: earlier deadline (none sorts last), earlier `createdAt`, then id. */
+export function compareByDeadline(first: Task, second: Task): number {
+  if (first.deadline !== second.deadline) {
+    return (first.deadline ?? Infinity) < (second.deadline ?? Infinity) ? -1 : 1;
+  }
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  if (first.id === second.id) return 0;
+  return first.id < second.id ? -1 : 1;
+}
+
+/** Returns the available tasks, highest score first. */
+export function rankTasks(tasks: readonly Task[], query: QueueQuery): Task[] {
+  const wallClock = getWallClock(query.now);
+  // There are only a few dozen distinct scores, so bucketing replaces most comparisons.
+  const tasksByScore = new Map<number, Task[]>();
+  for (const task of tasks) {
+    if (getAvailability(task, query, wallClock) !== 'available') continue;
+    const { total } = calculateScore(task, query.now);
+    const bucket = tasksByScore.get(total);
+    if (bucket) bucket.push(task);
+    else tasksByScore.set(total, [task]);
+  }
+  return [...tasksByScore]
+    .sort(([firstScore], [secondScore]) => secondScore - firstScore)
+    .flatMap(([, bucket]) => bucket.sort(compareByDeadline));
+}
+
+/**
+ * Returns the 1-based position that `task` would have if it replaced its stored version in `tasks`,
+ * or null if it would be unavailable.
+ */
+export function getQueuePosition(
+  task: Task,
+  tasks: readonly Task[],
+  query: QueueQuery,
+): number | null {
+  const otherTasks = tasks.filter(({ id }) => id !== task.id);
+  const index = rankTasks([...otherTasks, task], query).indexOf(task);
+  return index === -1 ? null : index + 1;
+}
