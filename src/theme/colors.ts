@@ -1,0 +1,68 @@
+export const lightColors = {
+  canvas: '#FBF6EC',
+  surface: '#FFFFFF',
+  surfaceSunken: '#F3ECDD',
+  outline: '#EAE0CC',
+  outlineStrong: '#878B7F',
+  textPrimary: '#22302A',
+  textSecondary: '#59645C',
+  brand: '#1F6F4A',
+  onBrand: '#FFFFFF',
+  brandTint: '#DDF1DF',
+  highlight: '#FFC53D',
+  onHighlight: '#2B2413',
+  danger: '#AC3428',
+  dangerTint: '#FBE6E2',
+  plain: '#735610',
+  plainTint: '#FBEFC8',
+  frog: '#1F6F4A',
+  frogTint: '#D9F0D5',
+  elephant: '#38529B',
+  elephantTint: '#DFE7FA',
+  orange: '#9E420D',
+  orangeTint: '#FFE4CC',
+  inverse: '#22302A',
+  onInverse: '#FFFFFF',
+  inverseAction: '#FFD36B',
+  scrim: 'rgba(20, 26, 22, 0.55)',
+  shadow: 'rgba(74, 58, 24, 0.14)',
+  cloud: 'rgba(255, 255, 255, 0.6)',
+};
+
+export type Colors = typeof lightColors;
+
+export type ColorName = keyof Colors;
+
+/** A colour that has a matching `${tone}Tint` background. */
+export type Tone = 'brand' | 'danger' | 'plain' | 'frog' | 'elephant' | 'orange';
+
+export const darkColors: Colors = {
+  canvas: '#121A16',
+  surface: '#1C2721',
+  surfaceSunken: '#27342D',
+  outline: '#2F3E36',
+  outlineStrong: '#7C8D82',
+  textPrimary: '#F4EFE2',
+  textSecondary: '#B1BEB3',
+  brand: '#8FDCA4',
+  onBrand: '#0E2A1A',
+  brandTint: '#244131',
+  highlight: '#FFCE5C',
+  onHighlight: '#2B2413',
+  danger: '#F5A096',
+  dangerTint: '#40221F',
+  plain: '#EDCF7E',
+  plainTint: '#3B3620',
+  frog: '#8FDCA4',
+  frogTint: '#244131',
+  elephant: '#AFC2F7',
+  elephantTint: '#27324D',
+  orange: '#FFB27D',
+  orangeTint: '#452E1F',
+  inverse: '#F4EFE2',
+  onInverse: '#1C2721',
+  inverseAction: '#1F6F4A',
+  scrim: 'rgba(0, 0, 0, 0.66)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+  cloud: 'rgba(255, 255, 255, 0.07)',
+};
