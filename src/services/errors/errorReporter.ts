@@ -1,0 +1,4 @@
+export interface ErrorReporter {
+  /** Never throws, and never waits for the network. */
+  reportError: (error: unknown) => void;
+}

@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '@/data/keyValueStorage';
+
+export class MemoryKeyValueStorage implements KeyValueStorage {
+  private readonly items = new Map<string, string>();
+
+  async getItem(key: string): Promise<string | null> {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    this.items.set(key, value);
+  }
+}
