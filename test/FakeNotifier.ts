@@ -18,7 +18,9 @@ export class FakeNotifier implements Notifier {
   /** The delivered notifications that have been neither tapped nor cancelled. */
   tray: ScheduledNotification[] = [];
   private readonly taps = new TapSource<string>();
+  private withoutAlarm: ScheduledNotification[] = [];
 
+  /** This class has no clock: a `fireAt` that has passed fires on the next `advanceTo`. */
   async schedule(id: string, fireAt: number, title: string, body: string): Promise<string | null> {
     if (this.permission === 'denied') return null;
     this.scheduled = [...omitById(this.scheduled, id), { id, fireAt, title, body }].sort(
@@ -60,13 +62,20 @@ export class FakeNotifier implements Notifier {
 
   /** Fires and returns the notifications that are due at `time`. */
   advanceTo(time: number): ScheduledNotification[] {
-    const due = this.scheduled.filter(({ fireAt }) => fireAt <= time);
-    this.scheduled = this.scheduled.filter(({ fireAt }) => fireAt > time);
+    const due = this.scheduled.filter(
+      (notification) => notification.fireAt <= time && !this.withoutAlarm.includes(notification),
+    );
+    this.scheduled = this.scheduled.filter((notification) => !due.includes(notification));
     for (const notification of due) {
       this.delivered.push(notification);
       this.tray = [...omitById(this.tray, notification.id), notification];
     }
     return due;
+  }
+
+  /** Acts as a force stop on Android: entries stay pending, but fire only if scheduled again. */
+  dropAlarms(): void {
+    this.withoutAlarm = this.scheduled;
   }
 
   tapNotification(id: string): void {
