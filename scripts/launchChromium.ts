@@ -19,7 +19,8 @@ function findChromiumExecutable(): string {
     throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist`);
   }
 
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'))
     .find((candidatePath) => existsSync(candidatePath));
