@@ -6,6 +6,7 @@ const APP_ID = 'app.onehop';
 const SPLASH_IMAGE = './assets/images/splash.png';
 
 // Expo's config loader cannot import src/theme/colors.ts. `npm run check:native` compares the two.
+const BRAND_COLOR = '#1F6F4A';
 const HIGHLIGHT_COLOR = '#FFC53D';
 const LIGHT_CANVAS_COLOR = '#FBF6EC';
 const DARK_CANVAS_COLOR = '#121A16';
@@ -18,10 +19,29 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [
+        {
+          NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeCrashData',
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        },
+      ],
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The reason code for defaults shared within an App Group, here with the widget.
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
