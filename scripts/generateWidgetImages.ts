@@ -1,4 +1,4 @@
-// Renders assets/art to the PNG files of both widgets: npx tsx scripts/generateWidgetImages.ts
+// Renders assets/art to the PNG files of both widgets.
 import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
 
 import type { Page } from 'playwright-core';
