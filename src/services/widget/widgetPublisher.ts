@@ -8,6 +8,8 @@ export interface WidgetEntry {
   taskId: string | null;
   title: string;
   typeLabel: string | null;
+  /** Replaces `typeLabel` in the wide layout: "Next · Frog". */
+  wideTypeLabel: string | null;
   deadlineLabel: string | null;
 }
 
