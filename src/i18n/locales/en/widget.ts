@@ -1,1 +1,6 @@
-export const widget = {};
+export const widget = {
+  next: 'Next · {{type}}',
+  due: 'Due {{dateTime}}',
+  allClear: 'All clear',
+  locked: 'Open the app to unlock',
+};
