@@ -150,6 +150,16 @@ describe('updates', () => {
     expect(widgetPublisher.getEntryAt(NOW)?.deadlineLabel).toBe('Due Fri 6:00\u00a0PM');
   });
 
+  it('follows a change of language', async () => {
+    const tasks = [buildTask({ deadline: NOW + 2 * HOUR_MS })];
+    const { stores, widgetPublisher } = await startSync({ tasks });
+
+    await stores.settings.getState().updateSettings({ language: 'es' });
+    await flushSync();
+
+    expect(widgetPublisher.getEntryAt(NOW)?.deadlineLabel).toContain('vie 12:00');
+  });
+
   it('restarts the timeline on foreground', async () => {
     const { clock, widgetPublisher } = await startSync();
 
