@@ -43,7 +43,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'android', 'ios', '**/.expo']),
+  globalIgnores(['build', 'dev/dist', 'android', 'ios', '**/.expo']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

@@ -20,8 +20,17 @@ export interface FakeBillingState {
   mode: (typeof BILLING_MODES)[number];
   /** Renews indefinitely, until it is set to null. */
   subscription: { planId: PlanId; renewsAt: number } | null;
+  /** A purchase that this phone learns of only through Restore. */
+  restorablePlanId: PlanId | null;
   isTrialUsed: boolean;
 }
+
+export const INITIAL_BILLING_STATE: FakeBillingState = {
+  mode: 'succeed',
+  subscription: null,
+  restorablePlanId: null,
+  isTrialUsed: false,
+};
 
 const SLOW_RESPONSE_MS = 8000;
 const PLAN_MONTH_COUNTS: Record<PlanId, number> = { monthly: 1, yearly: 12 };
@@ -35,7 +44,7 @@ export class FakeBilling implements Billing {
     private readonly clock: Clock,
     state: Partial<FakeBillingState> = {},
   ) {
-    this.state = { mode: 'succeed', subscription: null, isTrialUsed: false, ...state };
+    this.state = { ...INITIAL_BILLING_STATE, ...state };
   }
 
   /** Changes the store's side and notifies the app, as an expiry or an approval does. */
@@ -52,6 +61,7 @@ export class FakeBilling implements Billing {
       : addMonths(now, PLAN_MONTH_COUNTS[planId]);
     this.setState({
       subscription: { planId, renewsAt: renewalDate.getTime() },
+      restorablePlanId: null,
       isTrialUsed: this.state.isTrialUsed || isTrial,
     });
   }
@@ -81,6 +91,7 @@ export class FakeBilling implements Billing {
   }
 
   restore(): Promise<StoreEntitlement> {
+    if (this.state.restorablePlanId) this.startSubscription(this.state.restorablePlanId);
     return this.getEntitlement();
   }
 

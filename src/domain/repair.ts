@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { getNextAvailableTime } from './availability';
 import { isFrogCandidate } from './frog';
 import { compareByDeadline } from './queue';
 import { isInRepair, type Task } from './task';
@@ -58,7 +59,10 @@ function canShrinkEstimate(task: Task): boolean {
 
 /** Returns the initial form values of a fix. A past deadline is replaced for every `kind`. */
 export function getRepairFixInput(task: Task, kind: RepairFixKind, now: number): TaskInput {
-  const laterDeadline = getDefaultDeadline(Math.max(now, task.availableFrom, task.deadline ?? now));
+  // The prefilled deadline follows the next window opening, so that the task reaches Now before it.
+  const laterDeadline = getDefaultDeadline(
+    getNextAvailableTime({ ...task, delayedUntil: null }, Math.max(now, task.deadline ?? now)),
+  );
   const deadline = hasPassed(task.deadline, now) ? laterDeadline : task.deadline;
   const input = { ...getTaskInput(task), deadline };
   switch (kind) {

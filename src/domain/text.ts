@@ -24,3 +24,7 @@ export function splitLines(text: string): string[] {
 export function getComparisonKey(name: string): string {
   return normalizeLine(name).normalize('NFC').toLowerCase();
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,3 +1,6 @@
+import type { Day } from 'date-fns';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 /** Exactly 24 h of elapsed time. Use date-fns `addDays` to move by calendar days. */
@@ -47,4 +50,9 @@ export function parseDayKey(dayKey: string): number {
 
 export function hasPassed(time: number | null, now: number): boolean {
   return time !== null && now >= time;
+}
+
+/** Returns the first instant of the week that contains `time`. `firstWeekday` 0 is Sunday. */
+export function getWeekStart(time: number, firstWeekday: number): number {
+  return startOfWeek(time, { weekStartsOn: firstWeekday as Day }).getTime();
 }

@@ -5,7 +5,9 @@ import { createInstance, type i18n } from 'i18next';
 
 import { LANGUAGES, type Language, type Settings } from '@/domain/settings';
 
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +20,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, es: { translation: es }, de: { translation: de } },
     initAsync: false,
     // Translations are rendered as plain text, never as HTML.
     interpolation: { escapeValue: false },

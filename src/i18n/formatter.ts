@@ -7,9 +7,9 @@ import type { DeviceLocale } from '@/domain/deviceLocale';
 import type { Language } from '@/domain/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
-import { createDateFormatter, type DateFormatter } from './dateFormatter';
+import { createLocaleFormatter, type LocaleFormatter } from './localeFormatter';
 
-export interface Formatter extends DateFormatter {
+export interface Formatter extends LocaleFormatter {
   /** The seven weekdays (0 is Sunday), starting with the phone's first day of the week. */
   weekdays: number[];
   /** For a section heading: "Today", "Wednesday 13 January". */
@@ -45,8 +45,8 @@ function isWithinNextSixDays(time: number, now: number): boolean {
 }
 
 export function createFormatter(t: TFunction, language: Language, locale: DeviceLocale): Formatter {
-  const dateFormatter = createDateFormatter(language, locale);
-  const { formatDate, formatTime, formatTimeOfDay, formatWeekday } = dateFormatter;
+  const localeFormatter = createLocaleFormatter(language, locale);
+  const { formatDate, formatTime, formatTimeOfDay, formatWeekday } = localeFormatter;
   const weekdays = Array.from({ length: 7 }, (_, index) => (locale.firstWeekday + index) % 7);
 
   function formatShortDay(time: number, now: number): string {
@@ -79,7 +79,7 @@ export function createFormatter(t: TFunction, language: Language, locale: Device
   }
 
   return {
-    ...dateFormatter,
+    ...localeFormatter,
     weekdays,
     formatDayPhrase,
     formatTimePhrase,

@@ -22,13 +22,18 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
   const settings = createSettingsStore(dependencies);
   const entitlement = createEntitlementStore(dependencies);
   const device = createDeviceStore(dependencies);
+  const ui = createUiStore();
+  settings.subscribe((state, previous) => {
+    if (state.settings.currentContextId !== previous.settings.currentContextId)
+      ui.getState().selectTask(null);
+  });
   return {
     tasks: createTaskStore(dependencies, entitlement),
     settings,
     entitlement,
     device,
     localization: createLocalizationStore(settings, device),
-    ui: createUiStore(),
+    ui,
   };
 }
 

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
 /** Screen state that code outside of its screen reads or sets. None of it is persisted. */
 export interface UiState {
   /** The task that Now stays on while it is available. Null means the top task. */
@@ -12,9 +14,13 @@ export interface UiState {
   setVisibleTask: (taskId: string | null) => void;
   /** Returns the function that unregisters the draft. */
   registerDraft: () => () => void;
+  /** Ignores `action` while another one runs, and for the double-tap interval after it ends. */
+  runThrottled: (action: () => Promise<void>) => void;
 }
 
 export function createUiStore(): StoreApi<UiState> {
+  let isThrottled = false;
+
   return createStore<UiState>((set) => ({
     selectedTaskId: null,
     visibleTaskId: null,
@@ -24,6 +30,15 @@ export function createUiStore(): StoreApi<UiState> {
     registerDraft: () => {
       set(({ draftCount }) => ({ draftCount: draftCount + 1 }));
       return () => set(({ draftCount }) => ({ draftCount: draftCount - 1 }));
+    },
+    runThrottled: (action) => {
+      if (isThrottled) return;
+      isThrottled = true;
+      void action().finally(() => {
+        setTimeout(() => {
+          isThrottled = false;
+        }, DOUBLE_TAP_INTERVAL_MS);
+      });
     },
   }));
 }

@@ -8,3 +8,5 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** The horizontal padding of every screen and sheet. */
 export const SCREEN_PADDING = spacing.xl;
+
+export const TAB_BAR_HEIGHT = 68;

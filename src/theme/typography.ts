@@ -9,10 +9,13 @@ export const typography = {
   screenTitle: { fontFamily: EXTRA_BOLD, fontSize: 30, lineHeight: 38 },
   taskTitle: { fontFamily: EXTRA_BOLD, fontSize: 27, lineHeight: 33 },
   sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 22, lineHeight: 28 },
+  modalTitle: { fontFamily: EXTRA_BOLD, fontSize: 19, lineHeight: 24 },
+  panelTitle: { fontFamily: BOLD, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: EXTRA_BOLD, fontSize: 17, lineHeight: 22 },
   rowTitle: { fontFamily: BOLD, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: SEMI_BOLD, fontSize: 16, lineHeight: 23 },
   label: { fontFamily: EXTRA_BOLD, fontSize: 14, lineHeight: 19 },
+  segmentLabel: { fontFamily: EXTRA_BOLD, fontSize: 13, lineHeight: 18 },
   detail: { fontFamily: SEMI_BOLD, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: SEMI_BOLD, fontSize: 13, lineHeight: 18 },
   sectionLabel: {

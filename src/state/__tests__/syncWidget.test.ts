@@ -157,7 +157,7 @@ describe('updates', () => {
     await stores.settings.getState().updateSettings({ language: 'es' });
     await flushSync();
 
-    expect(widgetPublisher.getEntryAt(NOW)?.deadlineLabel).toContain('vie 12:00');
+    expect(widgetPublisher.getEntryAt(NOW)?.deadlineLabel).toBe('Vence vie 12:00');
   });
 
   it('restarts the timeline on foreground', async () => {

@@ -1,13 +1,13 @@
 export const common = {
   add: 'Add',
   addTask: 'Add a task',
-  back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
+  loading: 'Loading',
   none: 'None',
   retry: 'Retry',
   save: 'Save',
@@ -16,6 +16,8 @@ export const common = {
   terms: 'Terms',
   privacy: 'Privacy',
   pageOf: '{{position}} of {{total}}',
+  previousCard: 'Previous card',
+  nextCard: 'Next card',
   types: { plain: 'Plain', frog: 'Frog', elephant: 'Elephant', orange: 'Orange' },
   typeHints: {
     plain: 'An everyday task. The queue finds its moment.',

@@ -1,9 +1,38 @@
+import { bag } from './bag';
+import { calendar } from './calendar';
 import { common } from './common';
+import { contexts } from './contexts';
+import { editor } from './editor';
+import { errors } from './errors';
+import { legal } from './legal';
 import { notifications } from './notifications';
+import { now } from './now';
+import { onboarding } from './onboarding';
+import { paywall } from './paywall';
+import { repair } from './repair';
+import { settings } from './settings';
+import { task } from './task';
 import { time } from './time';
 import { widget } from './widget';
 
-export const en = { common, notifications, time, widget };
+export const en = {
+  bag,
+  calendar,
+  common,
+  contexts,
+  editor,
+  errors,
+  legal,
+  notifications,
+  now,
+  onboarding,
+  paywall,
+  repair,
+  settings,
+  task,
+  time,
+  widget,
+};
 
 /** The other languages are typed against English, so a missing key fails the type check. */
 export type Translations = typeof en;

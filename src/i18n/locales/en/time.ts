@@ -21,6 +21,6 @@ export const time = {
   pickTime: 'Pick a time',
   timeLabel: 'Time',
   confirm: 'Set to {{dateTime}}',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
+  previous: { month: 'Previous month', week: 'Previous week' },
+  next: { month: 'Next month', week: 'Next week' },
 };

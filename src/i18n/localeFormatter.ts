@@ -22,7 +22,7 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 /** Formats that do not depend on the current time. */
-export interface DateFormatter {
+export interface LocaleFormatter {
   /** Names are in the app's language; the order of day and month follows the phone's region. */
   formatDate: (time: number, style: DateStyle) => string;
   /** `weekday` 0 is Sunday. */
@@ -33,9 +33,10 @@ export interface DateFormatter {
   formatTimeOfDay: (timeOfDay: string) => string;
   /** "2nd". */
   formatOrdinal: (position: number) => string;
+  formatPrice: (amount: number, currencyCode: string) => string;
 }
 
-export function createDateFormatter(language: Language, locale: DeviceLocale): DateFormatter {
+export function createLocaleFormatter(language: Language, locale: DeviceLocale): LocaleFormatter {
   const { localize } = DATE_FNS_LOCALES[language];
   const languageTag = locale.regionCode ? `${language}-${locale.regionCode}` : language;
   // Constructing an Intl.DateTimeFormat is slow on Android, so each is created once, on first use.
@@ -64,5 +65,7 @@ export function createDateFormatter(language: Language, locale: DeviceLocale): D
     formatTimeOfDay: (timeOfDay) =>
       formatHourAndMinute(Number(timeOfDay.slice(0, 2)), Number(timeOfDay.slice(3))),
     formatOrdinal: (position) => localize.ordinalNumber(position),
+    formatPrice: (amount, currency) =>
+      new Intl.NumberFormat(languageTag, { style: 'currency', currency }).format(amount),
   };
 }

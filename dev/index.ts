@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import './browser.css';
+import { DevRoot } from './DevRoot';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
+
+if (Platform.OS === 'web') suppressClickAfterDrag();
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,1 @@
+export { EditContextScreen as default } from '@/features/settings/EditContextScreen';

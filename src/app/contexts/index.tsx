@@ -1,0 +1,1 @@
+export { ContextListScreen as default } from '@/features/settings/ContextListScreen';

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CalendarProvider, WeekCalendar, type CalendarProps } from 'react-native-calendars';
+
+import { MIN_TOUCH_SIZE } from '@/theme/dimensions';
+
+interface WeekStripProps extends Pick<CalendarProps, 'firstDay' | 'dayComponent' | 'theme'> {
+  selectedDayKey: string;
+  onSelectDay: (dayKey: string) => void;
+}
+
+export function WeekStrip({
+  selectedDayKey,
+  onSelectDay,
+  ...calendarProps
+}: WeekStripProps): ReactElement {
+  // WeekCalendar pages by a width that it reads once, when it mounts.
+  const [width, setWidth] = useState(0);
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.strip}>
+      {width > 0 && (
+        <CalendarProvider
+          key={`${width}/${calendarProps.firstDay}`}
+          date={selectedDayKey}
+          onDateChanged={onSelectDay}
+        >
+          <WeekCalendar
+            {...calendarProps}
+            calendarWidth={width}
+            hideDayNames
+            allowShadow={false}
+            style={styles.week}
+          />
+        </CalendarProvider>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: MIN_TOUCH_SIZE },
+  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDayKey, getWallClock, parseDayKey, setTimeOfDay } from '@/domain/time';
+import type { TimePreset } from '@/domain/timePresets';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useNow } from '@/hooks/useNow';
+
+import { Button } from '../Button';
+import { CalendarGrid } from '../calendar/CalendarGrid';
+import { Chip } from '../Chip';
+import { ChipGroup } from '../ChipGroup';
+import { TimeRow } from '../fields/TimeRow';
+import { RowGroup } from '../RowGroup';
+import { Sheet } from './Sheet';
+
+interface DateTimeSheetProps {
+  title: string;
+  /** The initial selection. Null selects the `tomorrow` preset. */
+  value: number | null;
+  /** A tap on a preset confirms it immediately. */
+  presets: TimePreset[];
+  /** A chip before the presets that removes the value. */
+  clearAction?: { label: string; onPress: () => void };
+  /** Renders the consequences of the selected time above the confirm button. */
+  renderPreview?: (time: number) => ReactNode;
+  onConfirm: (time: number) => void;
+  onClose: () => void;
+}
+
+/** The app's only date and time picker. */
+export function DateTimeSheet({
+  title,
+  value,
+  presets,
+  clearAction,
+  renderPreview,
+  onConfirm,
+  onClose,
+}: DateTimeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const now = useNow();
+  const initialTime = value ?? presets.find(({ id }) => id === 'tomorrow')?.time ?? now;
+  const [dayKey, setDayKey] = useState(getDayKey(initialTime));
+  const [timeOfDay, setSelectedTimeOfDay] = useState(getWallClock(initialTime).timeOfDay);
+  const time = setTimeOfDay(parseDayKey(dayKey), timeOfDay);
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ChipGroup>
+        {clearAction && <Chip role="button" {...clearAction} />}
+        {presets.map((preset) => (
+          <Chip
+            key={preset.id}
+            role="button"
+            label={t(`time.presets.${preset.id}`)}
+            onPress={() => onConfirm(preset.time)}
+          />
+        ))}
+      </ChipGroup>
+      <RowGroup>
+        <CalendarGrid
+          period="month"
+          selectedDayKey={dayKey}
+          minDayKey={getDayKey(now)}
+          onSelectDay={setDayKey}
+        />
+        <TimeRow label={t('time.timeLabel')} value={timeOfDay} onChange={setSelectedTimeOfDay} />
+      </RowGroup>
+      {renderPreview?.(time)}
+      <Button
+        label={t('time.confirm', { dateTime: formatDateTime(time, now) })}
+        onPress={() => onConfirm(time)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,10 @@
+import { isTaskOpen, type Task } from '@/domain/task';
+import { useLatestTaskDescriber } from '@/hooks/useTaskDescriber';
+import { joinDetails } from '@/i18n/taskDescriber';
+
+/** Returns a function that adds to `message` why the saved task is not on Now, if it is not. */
+export function useSavedMessage(): (message: string, task: Task) => string {
+  const getDescriber = useLatestTaskDescriber();
+  return (message, task) =>
+    joinDetails(message, isTaskOpen(task) && getDescriber().describeUnavailability(task));
+}

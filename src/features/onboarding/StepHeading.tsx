@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { spacing } from '@/theme/dimensions';
+
+export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <AppText variant="screenTitle" role="heading">
+        {title}
+      </AppText>
+      <AppText color="textSecondary">{message}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

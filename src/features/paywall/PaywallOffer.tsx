@@ -1,0 +1,79 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Scene } from '@/components/art/Scene';
+import { Button } from '@/components/Button';
+import { CheckList } from '@/components/CheckList';
+import { CloseButton } from '@/components/CloseButton';
+import { LegalLinks } from '@/components/LegalLinks';
+import { useRestorePurchases } from '@/hooks/useRestorePurchases';
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { useDependencies } from '@/state/AppContext';
+import { radius, SCREEN_PADDING, spacing } from '@/theme/dimensions';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { StoreSection } from './StoreSection';
+
+const MIN_SCENE_HEIGHT = 110;
+
+export function PaywallOffer(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const { billing } = useDependencies();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+
+  useEffect(() => billing.logEvent('paywall_shown'), [billing]);
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <Scene
+          character="frogHappy"
+          tone="frog"
+          style={[styles.scene, { minHeight: insets.top + MIN_SCENE_HEIGHT }]}
+        />
+        <View style={styles.pitch}>
+          <AppText variant="screenTitle" role="heading" isCentered>
+            {t('paywall.title')}
+          </AppText>
+          <CheckList items={Object.values(t('paywall.benefits', { returnObjects: true }))} />
+        </View>
+        <View style={styles.store}>
+          <StoreSection />
+        </View>
+        <LegalLinks>
+          <Button
+            variant="text"
+            size="small"
+            label={t('paywall.restore')}
+            isBusy={isRestoring}
+            onPress={restorePurchases}
+          />
+        </LegalLinks>
+      </ScrollView>
+      <View style={[styles.closeButton, { top: insets.top }]}>
+        <CloseButton />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  content: { flexGrow: 1 },
+  scene: { flexGrow: 1, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },
+  pitch: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.md,
+  },
+  store: { gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xxl },
+  closeButton: { position: 'absolute', right: SCREEN_PADDING },
+}));

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+import { useDependencies, useDeviceStore, useUiStore } from '@/state/AppContext';
+
+/**
+ * Hermes keeps the time zone that it started with, so after a change the JavaScript runtime is
+ * restarted, as soon as no draft would be lost.
+ */
+export function useTimeZoneReload(): void {
+  const { device, errorReporter } = useDependencies();
+  const timeZone = useDeviceStore((state) => state.locale.timeZone);
+  const hasDraft = useUiStore((state) => state.draftCount > 0);
+  const [launchTimeZone] = useState(timeZone);
+
+  useEffect(() => {
+    if (timeZone !== launchTimeZone && !hasDraft)
+      device.reloadApp().catch(errorReporter.reportError);
+  }, [device, errorReporter, hasDraft, launchTimeZone, timeZone]);
+}

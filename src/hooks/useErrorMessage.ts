@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { CONTEXT_LIMITS, type ContextErrorCode } from '@/domain/context';
+import { TASK_LIMITS, type TaskErrorCode } from '@/domain/validation';
+
+export type ErrorCode = TaskErrorCode | ContextErrorCode | 'failed' | 'outdated';
+
+export function useErrorMessage(): (code: ErrorCode) => string {
+  const { t } = useTranslation();
+  return (code) => t(`errors.codes.${code}`, { task: TASK_LIMITS, contexts: CONTEXT_LIMITS });
+}

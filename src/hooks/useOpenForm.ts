@@ -1,0 +1,9 @@
+import { router, type Href } from 'expo-router';
+
+import { useIsLocked } from './useAccessState';
+
+/** Returns a function that opens a form, or the paywall when the form could not be saved. */
+export function useOpenForm(): (href: Href) => void {
+  const isLocked = useIsLocked();
+  return (href) => router.navigate(isLocked ? '/paywall' : href);
+}

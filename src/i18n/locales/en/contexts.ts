@@ -1,0 +1,27 @@
+export const contexts = {
+  title: 'Contexts',
+  introTitle: 'The right task for the place',
+  introMessage: 'Pick a context on Now, and tasks for other places wait.',
+  addContext: 'Add a context',
+  newContext: 'New context',
+  editContext: 'Edit context',
+  name: 'Name',
+  colour: 'Colour',
+  colours: {
+    green: 'Green',
+    blue: 'Blue',
+    orange: 'Orange',
+    purple: 'Purple',
+    pink: 'Pink',
+    teal: 'Teal',
+  },
+  taskCount_one: '{{count}} task',
+  taskCount_other: '{{count}} tasks',
+  delete: {
+    action: 'Delete context',
+    title: 'Delete “{{name}}”?',
+    unused: 'No open task uses it.',
+    affected_one: '{{count}} open task uses it. You keep the task, without a context.',
+    affected_other: '{{count}} open tasks use it. You keep them, without a context.',
+  },
+};
