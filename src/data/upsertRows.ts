@@ -14,10 +14,12 @@ export async function upsertRows<Row>(
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // Without MATERIALIZED, SQLite converts a row to JSON text again for each of its columns.
   // SQLite requires a WHERE clause to parse ON CONFLICT after a SELECT.
   await database.runAsync(
     `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${values.join(', ')} FROM json_each(?) WHERE true
+     WITH jsonRows AS MATERIALIZED (SELECT value FROM json_each(?))
+     SELECT ${values.join(', ')} FROM jsonRows WHERE true
      ON CONFLICT (${PRIMARY_KEYS[table]}) DO UPDATE SET ${assignments.join(', ')}`,
     [JSON.stringify(rows)],
   );
