@@ -5,7 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { getAvailability, type QueueQuery } from './availability';
 import { getSummaryNotificationId } from './notificationIds';
 import type { Task } from './task';
-import { getWallClock, hasPassed, setTimeOfDay } from './time';
+import { getWallClock, hasPassed, setTimeOfDay, type WallClock } from './time';
 import { applyTimeTransitions } from './timeTransitions';
 
 const SUMMARY_DAY_COUNT = 14;
@@ -15,6 +15,16 @@ interface SummaryCounts {
   /** Every open task with a deadline on that local day, available or not. */
   dueTodayCount: number;
   repairCount: number;
+}
+
+/** The counts for the fire time `query.now`, with the date conversions that all tasks share. */
+interface SummaryDay {
+  query: QueueQuery;
+  wallClock: WallClock;
+  dayStart: number;
+  /** Inclusive. */
+  dayEnd: number;
+  counts: SummaryCounts;
 }
 
 export interface SummaryNotification {
@@ -30,15 +40,17 @@ export function buildDailySummaries(
   summaryTime: string,
   { now, currentContextId }: QueueQuery,
 ): SummaryNotification[] {
-  const summaries: SummaryNotification[] = [];
-  // Each day continues from the previous one, so a transition is calculated only once.
-  let projectedTasks = tasks;
-  for (const fireAt of getSummaryTimes(summaryTime, now)) {
-    projectedTasks = projectedTasks.map((task) => applyTimeTransitions(task, fireAt));
-    const counts = countTasks(projectedTasks, { now: fireAt, currentContextId });
-    summaries.push({ kind: 'summary', id: getSummaryNotificationId(fireAt), fireAt, counts });
-  }
-  return summaries;
+  const days = getSummaryTimes(summaryTime, now).map((fireAt) =>
+    createSummaryDay({ now: fireAt, currentContextId }),
+  );
+  // With tasks in the outer loop, only one projected copy is alive at a time.
+  for (const task of tasks) addTaskToCounts(task, days);
+  return days.map(({ query: { now: fireAt }, counts }) => ({
+    kind: 'summary',
+    id: getSummaryNotificationId(fireAt),
+    fireAt,
+    counts,
+  }));
 }
 
 function getSummaryTimes(summaryTime: string, now: number): number[] {
@@ -49,18 +61,26 @@ function getSummaryTimes(summaryTime: string, now: number): number[] {
   );
 }
 
-function countTasks(tasks: readonly Task[], query: QueueQuery): SummaryCounts {
-  const wallClock = getWallClock(query.now);
-  const dayStart = startOfDay(query.now).getTime();
-  const dayEnd = endOfDay(query.now).getTime();
-  const counts = { availableCount: 0, dueTodayCount: 0, repairCount: 0 };
-  for (const task of tasks) {
-    const availability = getAvailability(task, query, wallClock);
-    if (availability === 'closed') continue;
+function createSummaryDay(query: QueueQuery): SummaryDay {
+  return {
+    query,
+    wallClock: getWallClock(query.now),
+    dayStart: startOfDay(query.now).getTime(),
+    dayEnd: endOfDay(query.now).getTime(),
+    counts: { availableCount: 0, dueTodayCount: 0, repairCount: 0 },
+  };
+}
+
+/** `days` must be in time order: each continues from the previous day's transitions. */
+function addTaskToCounts(task: Task, days: readonly SummaryDay[]): void {
+  const { deadline } = task;
+  let projectedTask = task;
+  for (const { query, wallClock, dayStart, dayEnd, counts } of days) {
+    projectedTask = applyTimeTransitions(projectedTask, query.now);
+    const availability = getAvailability(projectedTask, query, wallClock);
+    if (availability === 'closed') return;
     if (availability === 'available') counts.availableCount += 1;
     if (availability === 'inRepair') counts.repairCount += 1;
-    const { deadline } = task;
     if (deadline !== null && deadline >= dayStart && deadline <= dayEnd) counts.dueTodayCount += 1;
   }
-  return counts;
 }
