@@ -3,12 +3,18 @@ import { calculateScore } from './score';
 import type { Task } from './task';
 import { getWallClock } from './time';
 
+const NO_DEADLINE = Number.MAX_SAFE_INTEGER;
+
 /** The tie-break order: earlier deadline (none sorts last), earlier `createdAt`, then id. */
 export function compareByDeadline(first: Task, second: Task): number {
-  if (first.deadline !== second.deadline) {
-    return (first.deadline ?? Infinity) < (second.deadline ?? Infinity) ? -1 : 1;
-  }
-  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return (
+    (first.deadline ?? NO_DEADLINE) - (second.deadline ?? NO_DEADLINE) ||
+    first.createdAt - second.createdAt ||
+    compareById(first, second)
+  );
+}
+
+function compareById(first: Task, second: Task): number {
   if (first.id === second.id) return 0;
   return first.id < second.id ? -1 : 1;
 }
@@ -25,9 +31,11 @@ export function rankTasks(tasks: readonly Task[], query: QueueQuery): Task[] {
     if (bucket) bucket.push(task);
     else tasksByScore.set(total, [task]);
   }
-  return [...tasksByScore]
+  const sortedBuckets = [...tasksByScore]
     .sort(([firstScore], [secondScore]) => secondScore - firstScore)
-    .flatMap(([, bucket]) => bucket.sort(compareByDeadline));
+    .map(([, bucket]) => bucket.sort(compareByDeadline));
+  // concat copies whole arrays, whereas flatMap appends one element at a time.
+  return ([] as Task[]).concat(...sortedBuckets);
 }
 
 /**
