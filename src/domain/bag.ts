@@ -1,6 +1,6 @@
 import { getAvailability, getNextAvailableTime, type QueueQuery } from './availability';
 import { compareByDeadline, rankTasks } from './queue';
-import { matchesSearchQuery } from './search';
+import { getSearchTerms, matchesSearchQuery } from './search';
 import type { Task } from './task';
 import { getDayKey, getWallClock } from './time';
 
@@ -25,9 +25,9 @@ export interface BagHistory {
 }
 
 export function searchTasks(tasks: Task[], searchQuery: string): Task[] {
-  return searchQuery.trim() === ''
-    ? tasks
-    : tasks.filter(({ title }) => matchesSearchQuery(title, searchQuery));
+  const searchTerms = getSearchTerms(searchQuery);
+  if (searchTerms.length === 0) return tasks;
+  return tasks.filter(({ title }) => matchesSearchQuery(title, searchQuery, searchTerms));
 }
 
 /** Returns the non-empty groups of `segment`. */

@@ -36,8 +36,15 @@ export function getSearchTerms(query: string): string[] {
     .filter((term) => term !== '');
 }
 
-/** True when every word of `query` occurs somewhere in `title`. */
-export function matchesSearchQuery(title: string, query: string): boolean {
+/**
+ * True when every word of `query` occurs somewhere in `title`. A caller that tests many titles
+ * passes `searchTerms`, to normalise `query` only once.
+ */
+export function matchesSearchQuery(
+  title: string,
+  query: string,
+  searchTerms: readonly string[] = getSearchTerms(query),
+): boolean {
   const searchTitle = normalizeSearchText(title);
-  return getSearchTerms(query).every((term) => searchTitle.includes(term));
+  return searchTerms.every((term) => searchTitle.includes(term));
 }
