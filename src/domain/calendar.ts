@@ -29,23 +29,12 @@ export function buildCalendarDays(
   startTime: number,
   endTime: number,
 ): Map<string, CalendarEntry[]> {
-  const entriesByDay = new Map<string, CalendarEntry[]>();
-  const entriesById = new Map<string, CalendarEntry>();
-  for (const event of listEvents(openTasks, startTime, endTime)) {
-    const dayKey = getDayKey(event.time);
-    const id = `${dayKey}/${event.task.id}`;
-    const existingEntry = entriesById.get(id);
-    if (existingEntry) {
-      existingEntry.events.push(event);
-      continue;
-    }
-    const entry = { id, task: event.task, events: [event] };
-    entriesById.set(id, entry);
-    const dayEntries = entriesByDay.get(dayKey);
-    if (dayEntries) dayEntries.push(entry);
-    else entriesByDay.set(dayKey, [entry]);
-  }
-  return entriesByDay;
+  const eventsByDay = groupEventsByDay(openTasks, startTime, endTime);
+  return new Map(
+    [...eventsByDay]
+      .sort(([firstDayKey], [secondDayKey]) => (firstDayKey < secondDayKey ? -1 : 1))
+      .map(([dayKey, events]) => [dayKey, buildDayEntries(dayKey, events.sort(compareByTime))]),
+  );
 }
 
 export function listEventKinds(entries: readonly CalendarEntry[]): CalendarEventKind[] {
@@ -58,21 +47,40 @@ export function sumEstimates(entries: readonly CalendarEntry[]): number {
   return entries.reduce((sum, { task }) => sum + (task.estimateMin ?? 0), 0);
 }
 
-function listEvents(
+function groupEventsByDay(
   openTasks: readonly Task[],
   startTime: number,
   endTime: number,
-): CalendarEvent[] {
-  const events: CalendarEvent[] = [];
-  for (const task of openTasks) {
-    for (const kind of CALENDAR_EVENT_KINDS) {
+): Map<string, CalendarEvent[]> {
+  const eventsByDay = new Map<string, CalendarEvent[]>();
+  for (const kind of CALENDAR_EVENT_KINDS) {
+    for (const task of openTasks) {
       const time = getEventTime(task, kind);
-      if (time !== null && time >= startTime && time < endTime) events.push({ task, kind, time });
+      if (time === null || time < startTime || time >= endTime) continue;
+      const event = { task, kind, time };
+      const dayKey = getDayKey(time);
+      const dayEvents = eventsByDay.get(dayKey);
+      if (dayEvents) dayEvents.push(event);
+      else eventsByDay.set(dayKey, [event]);
     }
   }
-  return events.sort(
-    (first, second) => first.time - second.time || compareByDeadline(first.task, second.task),
-  );
+  return eventsByDay;
+}
+
+function buildDayEntries(dayKey: string, sortedEvents: readonly CalendarEvent[]): CalendarEntry[] {
+  const idPrefix = `${dayKey}/`;
+  const entriesByTask = new Map<Task, CalendarEntry>();
+  for (const event of sortedEvents) {
+    const { task } = event;
+    const entry = entriesByTask.get(task);
+    if (entry) entry.events.push(event);
+    else entriesByTask.set(task, { id: idPrefix + task.id, task, events: [event] });
+  }
+  return [...entriesByTask.values()];
+}
+
+function compareByTime(first: CalendarEvent, second: CalendarEvent): number {
+  return first.time - second.time || compareByDeadline(first.task, second.task);
 }
 
 /** The availability start includes a delay and the window. A flagged task has none. */
