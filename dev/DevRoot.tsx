@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
@@ -6,6 +6,9 @@ import { AppRoot } from '@/AppRoot';
 import { createDevDependencies, type DevDependencies } from './createDevDependencies';
 import { DeliveredNotification } from './DeliveredNotification';
 import { DevMenu, type DevCommand } from './DevMenu';
+
+// Rendering ExpoRoot again would remount every route.
+const MemoizedAppRoot = memo(AppRoot);
 
 export function DevRoot(): ReactElement | null {
   const [dependencies, setDependencies] = useState<DevDependencies>();
@@ -24,7 +27,7 @@ export function DevRoot(): ReactElement | null {
   if (!dependencies || restart) return null;
   return (
     <View style={styles.root}>
-      <AppRoot dependencies={dependencies} />
+      <MemoizedAppRoot dependencies={dependencies} />
       <DeliveredNotification dependencies={dependencies} />
       <Pressable
         testID="dev-menu-button"

@@ -9,3 +9,4 @@ textarea {
 textarea {
   field-sizing: content;
 }
+[dir='auto'] { min-width: 0; }

@@ -35,7 +35,7 @@ export async function createDevDependencies(openDevMenu: () => void): Promise<De
     () => void AsyncStorage.setItem(BILLING_STATE_KEY, JSON.stringify(billing.state)),
   );
 
-  // The dev menu and each restart of the app share one connection.
+  // Each open closes the previous connection, so that a closed app cannot write any more.
   let database: Database | undefined;
   let shouldFailToOpen = false;
 
@@ -45,7 +45,8 @@ export async function createDevDependencies(openDevMenu: () => void): Promise<De
         shouldFailToOpen = false;
         throw new Error('Simulated openDatabase failure');
       }
-      database ??= await openDeviceDatabase();
+      await database?.closeAsync();
+      database = await openDeviceDatabase();
       return database;
     },
     failNextDatabaseOpen: () => {

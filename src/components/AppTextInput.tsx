@@ -15,6 +15,8 @@ import { useColors } from '@/theme/useTheme';
 interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   variant?: TextVariant;
+  /** The text scrolls once it is taller than this. */
+  maxHeight?: number;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -23,6 +25,7 @@ interface AppTextInputProps extends Omit<TextInputProps, 'style'> {
 export function AppTextInput({
   label,
   variant = 'body',
+  maxHeight,
   style,
   ...inputProps
 }: AppTextInputProps): ReactElement {
@@ -33,10 +36,15 @@ export function AppTextInput({
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={colors.textPlaceholder}
+        scrollEnabled={maxHeight !== undefined}
         cursorColor={colors.brand}
         maxFontSizeMultiplier={getMaxFontScale(variant)}
-        style={[styles.input, typography[variant], { color: colors.textPrimary, paddingVertical }]}
+        style={[
+          styles.input,
+          typography[variant],
+          { color: colors.textPrimary, paddingVertical, maxHeight },
+        ]}
         {...inputProps}
       />
     </View>

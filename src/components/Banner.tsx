@@ -14,10 +14,18 @@ export interface BannerProps {
   icon: IconName;
   title?: string;
   message: string;
+  maxLineCount?: number;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  maxLineCount,
+  action,
+}: BannerProps): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -25,7 +33,11 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
         <Icon name={icon} color={tone} />
         <View style={styles.text} aria-live="polite">
           {title && <AppText variant="rowTitle">{title}</AppText>}
-          <AppText variant="detail" color={title ? 'textSecondary' : tone}>
+          <AppText
+            variant="detail"
+            color={title ? 'textSecondary' : tone}
+            numberOfLines={maxLineCount}
+          >
             {message}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/dimensions';
+import { MIN_TOUCH_SIZE, radius } from '@/theme/dimensions';
 import { getOutlinedSurface } from '@/theme/surfaces';
 import { createThemedStyles, useColors } from '@/theme/useTheme';
 
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
   },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },

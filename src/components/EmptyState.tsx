@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Tone } from '@/theme/colors';
 import { radius, spacing } from '@/theme/dimensions';
 import { useColors } from '@/theme/useTheme';
@@ -9,16 +10,15 @@ import { useColors } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Character, type CharacterName } from './art/Character';
 
-const MAX_ART_SIZE = 210;
-const ART_TO_WINDOW_HEIGHT_RATIO = 0.25;
+const ART_SIZES = { large: 210, medium: 160, small: 100 };
 
 interface EmptyStateProps {
   character: CharacterName;
   tone: Tone;
   title: string;
   message: string;
-  /** For a screen whose header leaves less room. */
-  isCompact?: boolean;
+  /** `medium` suits a screen whose header leaves less room. */
+  preferredSize?: 'large' | 'medium';
   children?: ReactNode;
 }
 
@@ -27,21 +27,22 @@ export function EmptyState({
   tone,
   title,
   message,
-  isCompact,
+  preferredSize = 'large',
   children,
 }: EmptyStateProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Tint`];
-  const fullSize = Math.min(
-    MAX_ART_SIZE,
-    useWindowDimensions().height * ART_TO_WINDOW_HEIGHT_RATIO,
-  );
-  const size = isCompact ? fullSize * 0.75 : fullSize;
+  const isCompact = useIsCompactLayout();
+  const size = ART_SIZES[isCompact ? 'small' : preferredSize];
   return (
     <Animated.View entering={FadeIn} style={styles.container}>
       <View style={[styles.art, { width: size, height: size, backgroundColor }]}>
         <Character name={character} size={size * 0.78} />
       </View>
-      <AppText variant={isCompact ? 'sheetTitle' : 'taskTitle'} role="heading" isCentered>
+      <AppText
+        variant={size === ART_SIZES.large ? 'taskTitle' : 'sheetTitle'}
+        role="heading"
+        isCentered
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered style={styles.message}>

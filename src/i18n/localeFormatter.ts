@@ -66,6 +66,10 @@ export function createLocaleFormatter(language: Language, locale: DeviceLocale):
       formatHourAndMinute(Number(timeOfDay.slice(0, 2)), Number(timeOfDay.slice(3))),
     formatOrdinal: (position) => localize.ordinalNumber(position),
     formatPrice: (amount, currency) =>
-      new Intl.NumberFormat(languageTag, { style: 'currency', currency }).format(amount),
+      new Intl.NumberFormat(languageTag, {
+        style: 'currency',
+        currency,
+        currencyDisplay: 'narrowSymbol',
+      }).format(amount),
   };
 }

@@ -9,8 +9,9 @@ configureGlobal({ seed: 20270108 });
 let consoleMessages: string[] = [];
 
 beforeEach(() => {
-  consoleMessages = [];
-  for (const method of ['warn', 'error'] as const) {
+  jest.useRealTimers();
+consoleMessages = [];
+for (const method of ['warn', 'error'] as const) {
     jest.spyOn(console, method).mockImplementation((...values) => {
       consoleMessages.push(format(...values));
     });
@@ -18,6 +19,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  
   setTimeZone('UTC');
   if (consoleMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);

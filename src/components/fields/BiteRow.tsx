@@ -68,7 +68,7 @@ export function BiteRow({
         autoFocus={autoFocus}
         // A single-line input would drop the line breaks of pasted text.
         multiline
-        scrollEnabled={false}
+
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => changeTitle(title, [''])}

@@ -60,7 +60,9 @@ export function OptionListField({ options, error, onChange }: OptionListFieldPro
                 )
               }
               autoFocus={id === focusedOptionId}
+              multiline
               returnKeyType="done"
+              submitBehavior="blurAndSubmit"
               style={styles.input}
             />
             {isDefault && (

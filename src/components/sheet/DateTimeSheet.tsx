@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDayKey, getWallClock, parseDayKey, setTimeOfDay } from '@/domain/time';
@@ -41,13 +42,20 @@ export function DateTimeSheet({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const now = useNow();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const initialTime = value ?? presets.find(({ id }) => id === 'tomorrow')?.time ?? now;
   const [dayKey, setDayKey] = useState(getDayKey(initialTime));
   const [timeOfDay, setSelectedTimeOfDay] = useState(getWallClock(initialTime).timeOfDay);
   const time = setTimeOfDay(parseDayKey(dayKey), timeOfDay);
 
+  function selectDay(newDayKey: string): void {
+    setDayKey(newDayKey);
+    // On a short phone, the time and the confirm button start below the screen's edge.
+    scrollRef.current?.scrollToEnd();
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} scrollRef={scrollRef} onClose={onClose}>
       <ChipGroup>
         {clearAction && <Chip role="button" {...clearAction} />}
         {presets.map((preset) => (
@@ -64,7 +72,7 @@ export function DateTimeSheet({
           period="month"
           selectedDayKey={dayKey}
           minDayKey={getDayKey(now)}
-          onSelectDay={setDayKey}
+          onSelectDay={selectDay}
         />
         <TimeRow label={t('time.timeLabel')} value={timeOfDay} onChange={setSelectedTimeOfDay} />
       </RowGroup>

@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ReduceMotion, SlideOutDown } from 'react-native-reanimated';
@@ -22,12 +25,13 @@ const SHEET_EXITING = SlideOutDown.duration(durations.sheet);
 interface SheetProps {
   title: string;
   subtitle?: string;
+  scrollRef?: Ref<BottomSheetScrollViewMethods>;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. Text fields belong on a modal screen instead. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, scrollRef, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
@@ -67,6 +71,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           style={styles.sheet}
         >
           <BottomSheetScrollView
+            ref={scrollRef}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
           >
             <View>

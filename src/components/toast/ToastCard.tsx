@@ -44,7 +44,7 @@ export function ToastCard({ kind, message, detail, action }: ToastContent): Reac
           }}
           style={styles.action}
         >
-          <AppText variant="button" color="inverseAction">
+          <AppText variant="rowTitle" color="inverseAction">
             {action.label}
           </AppText>
         </Touchable>

@@ -31,7 +31,7 @@ export function EmptyBag({
       <EmptyState
         character="bag"
         tone="plain"
-        isCompact
+        preferredSize="medium"
         title={t('bag.noResults.title')}
         message={t('bag.noResults.message', { query: searchQuery })}
       >
@@ -49,7 +49,7 @@ export function EmptyBag({
   return (
     <EmptyState
       {...SEGMENT_ART[segment]}
-      isCompact
+      preferredSize="medium"
       title={t(`bag.empty.${segment}.title`)}
       message={t(`bag.empty.${segment}.message`)}
     >

@@ -8,6 +8,8 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import type { TaskFieldProps } from '@/components/fields/TypeDetailFields';
 import { spacing } from '@/theme/dimensions';
 
+const MAX_NOTES_HEIGHT = 200;
+
 export function TitleFields({
   form: { input, updateInput },
   errors,
@@ -17,7 +19,7 @@ export function TitleFields({
   const [isFocused, setIsFocused] = useState(false);
   const sharedProps = {
     multiline: true,
-    scrollEnabled: false,
+
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
   };
@@ -41,6 +43,7 @@ export function TitleFields({
           {...sharedProps}
           label={t('editor.notes')}
           value={input.notes}
+          maxHeight={MAX_NOTES_HEIGHT}
           onChangeText={(notes) => updateInput({ notes })}
         />
       </FieldFrame>

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 46,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: 18,
     paddingVertical: 6,
     borderTopWidth: OUTLINE_WIDTH,
     borderTopColor: colors.outline,

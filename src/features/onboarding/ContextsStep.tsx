@@ -6,13 +6,13 @@ import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { FieldError } from '@/components/fields/FieldError';
 import { NewContextField } from '@/components/fields/NewContextField';
+import { SceneCard } from '@/components/SceneCard';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { getComparisonKey } from '@/domain/text';
 import { useContextAction } from '@/hooks/useContextAction';
 import { useTaskStore } from '@/state/AppContext';
 
-import { SceneCard } from './SceneCard';
 import { StepHeading } from './StepHeading';
 
 export function ContextsStep({ onDone }: { onDone: () => void }): ReactElement {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { CharacterCard } from '@/components/CharacterCard';
 import { ChipGroup } from '@/components/ChipGroup';
+import { SceneCard } from '@/components/SceneCard';
 import { Tag } from '@/components/Tag';
 import { useFormatter } from '@/hooks/useFormatter';
-
-import { SceneCard } from './SceneCard';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export type IntroPageId = 'queue' | 'types' | 'repair';
 
@@ -20,6 +20,7 @@ export function IntroIllustration({
 }): ReactElement | ReactElement[] {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
+  const isCompact = useIsCompactLayout();
 
   switch (pageId) {
     case 'queue':
@@ -40,7 +41,7 @@ export function IntroIllustration({
       return SPECIAL_TYPES.map((type) => (
         <CharacterCard
           key={type}
-          size="large"
+          size={isCompact ? 'regular' : 'large'}
           character={type}
           tone={type}
           title={t(`common.types.${type}`)}

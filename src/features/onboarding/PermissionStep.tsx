@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { CheckList } from '@/components/CheckList';
+import { SceneCard } from '@/components/SceneCard';
 import { Screen } from '@/components/Screen';
 import { useDeviceStore } from '@/state/AppContext';
 
-import { SceneCard } from './SceneCard';
 import { StepHeading } from './StepHeading';
 
 export function PermissionStep({ onDone }: { onDone: () => void }): ReactElement {

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme/dimensions';
 
 export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.heading}>
-      <AppText variant="screenTitle" role="heading">
+      <AppText variant={isCompact ? 'sheetTitle' : 'screenTitle'} role="heading">
         {title}
       </AppText>
       <AppText color="textSecondary">{message}</AppText>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
-import { CharacterCard } from '@/components/CharacterCard';
 import { ModalHeader } from '@/components/ModalHeader';
 import { Screen } from '@/components/Screen';
 import { DiscardSheet } from '@/components/sheet/DiscardSheet';
@@ -16,8 +16,8 @@ import { useTaskAction } from '@/hooks/useTaskAction';
 import { useTaskForm } from '@/hooks/useTaskForm';
 import { playSuccessHaptic } from '@/services/haptics';
 
-import { FIX_APPEARANCE } from './fixAppearance';
 import { FixFields } from './FixFields';
+import { FixHeading } from './FixHeading';
 import { FixPreview } from './FixPreview';
 
 export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): ReactElement {
@@ -32,7 +32,8 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
   const guard = useDraftGuard(form.isDirty);
   const fix = { kind, input: form.input };
   const errors = validateRepairFix(original, fix, now);
-  const { character, tone } = FIX_APPEARANCE[kind];
+  // Above the keyboard there is room for the button only.
+  const hasPreview = !useKeyboardState((state) => state.isVisible) && !getFirstError(errors);
 
   function applyFix(): void {
     Keyboard.dismiss();
@@ -49,16 +50,16 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
   return (
     <Screen
       header={<ModalHeader title={t(`repair.fixes.${kind}`)} />}
-      footer={<Button label={t('repair.confirm')} onPress={applyFix} />}
+      footer={
+        <>
+          {hasPreview && <FixPreview original={original} input={form.input} />}
+          <Button label={t('repair.confirm')} onPress={applyFix} />
+        </>
+      }
     >
-      <CharacterCard
-        character={character}
-        tone={tone}
-        title={task.title}
-        message={t(`repair.prompts.${kind}`)}
-      />
+      <FixHeading kind={kind} title={task.title} />
       <FixFields kind={kind} original={original} form={form} errors={hasSubmitted ? errors : {}} />
-      {!getFirstError(errors) && <FixPreview original={original} input={form.input} />}
+
       <DiscardSheet guard={guard} />
     </Screen>
   );

@@ -47,6 +47,7 @@ export function FixPreview({
     <Banner
       tone="brand"
       icon="arrow-undo"
+      maxLineCount={3}
       message={nextBite ? t('repair.preview.withBite', { outcome, bite: nextBite.title }) : outcome}
     />
   );

@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingBottom: 14,
   },
-  suggestion: { flexGrow: 8 },
-  otherFixes: { flexGrow: 1 },
+  suggestion: { flexGrow: 4, paddingHorizontal: spacing.sm },
+  otherFixes: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -2,7 +2,7 @@ export const onboarding = {
   next: 'Next',
   skip: 'Skip',
   queue: {
-    title: 'One task, not the whole list',
+    title: 'See one task, not the whole list',
     message: 'Add everything on your mind. Onehop picks the order and shows you only what’s next.',
     example: 'Call the dentist',
   },
