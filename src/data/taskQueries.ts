@@ -24,6 +24,9 @@ export interface CompletedCounts {
 const SEARCH_CONDITION =
   'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchTitle, value) = 0)';
 
+/** One value per row, because the driver copies each column separately, in JavaScript. */
+const TASK_ROW_JSON = `json_object(${TASK_COLUMNS.map((name) => `'${name}', ${name}`).join(', ')})`;
+
 export function selectOpenTasks(database: Database): Promise<Task[]> {
   return selectTasks(database, "WHERE status = 'queued'", []);
 }
@@ -76,10 +79,11 @@ async function selectTasks(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<Task[]> {
-  const taskRows = await database.getAllAsync<TaskRow>(
-    `SELECT ${TASK_COLUMNS.join(', ')} FROM tasks ${clauses}`,
+  const jsonRows = await database.getAllAsync<{ json: string }>(
+    `SELECT ${TASK_ROW_JSON} AS json FROM tasks ${clauses}`,
     parameters,
   );
+  const taskRows = jsonRows.map(({ json }) => JSON.parse(json) as TaskRow);
   const elephantRows = taskRows.filter(({ type }) => type === 'elephant');
   const orangeRows = taskRows.filter(({ type }) => type === 'orange');
   return deserializeTasks(

@@ -79,7 +79,10 @@ export function serializeOption(option: OrangeOption, position: number): OptionR
   };
 }
 
-/** `biteRows` and `optionRows` must be sorted by `position`. */
+/**
+ * Converts `taskRows` in place, which saves a copy of each task at start-up. `biteRows` and
+ * `optionRows` must be sorted by `position`.
+ */
 export function deserializeTasks(
   taskRows: TaskRow[],
   biteRows: BiteRow[],
@@ -88,7 +91,7 @@ export function deserializeTasks(
   const tasksById = new Map<string, Task>();
   for (const row of taskRows) {
     const windowDays = row.windowDays === null ? null : (JSON.parse(row.windowDays) as number[]);
-    tasksById.set(row.id, { ...row, windowDays, bites: [], options: [] });
+    tasksById.set(row.id, Object.assign(row, { windowDays, bites: [], options: [] }));
   }
   for (const row of biteRows) {
     tasksById.get(row.taskId)?.bites.push({ ...row, done: row.done === 1 });
