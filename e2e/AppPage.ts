@@ -87,8 +87,13 @@ export class AppPage {
     return this.page.getByTestId('task-card').filter({ has: this.page.getByRole('button') });
   }
 
-  getCardTitle(): Promise<string> {
-    return this.findCurrentCard().getByTestId('task-title').innerText();
+  /** Rejects unless the card with `title` becomes the current one. */
+  waitForCard(title: string): Promise<void> {
+    return this.findCurrentCard().getByText(title, { exact: true }).waitFor();
+  }
+
+  waitForText(text: string): Promise<void> {
+    return this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
   async dragElement(element: Locator, offset: { x: number; y: number }): Promise<void> {

@@ -22,3 +22,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// It needs the real Reanimated runtime. The Chromium flows cover dragging.
+jest.mock('react-native-sortables', () => {
+  const { cloneElement } = require('react');
+  return {
+    Grid: ({ data, renderItem }) =>
+      data.map((item, index) => cloneElement(renderItem({ item, index }), { key: item.id })),
+    Handle: ({ children }) => children,
+  };
+});
