@@ -16,7 +16,7 @@ import { ListenerSet } from '@test/ListenerSet';
 
 export const BILLING_MODES = ['succeed', 'cancel', 'fail', 'pending', 'slow', 'offline'] as const;
 
-export interface FakeBillingState {
+interface FakeBillingState {
   mode: (typeof BILLING_MODES)[number];
   /** Renews indefinitely, until it is set to null. */
   subscription: { planId: PlanId; renewsAt: number } | null;

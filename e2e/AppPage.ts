@@ -23,6 +23,7 @@ export interface PhoneOptions {
   colorScheme: 'light' | 'dark';
   language: Language;
   reducedMotion: 'reduce' | 'no-preference';
+  deviceScaleFactor: number;
 }
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -48,10 +49,10 @@ export class AppPage {
   ): Promise<AppPage> {
     const { viewport, insets } = PHONES[phone];
     const context = await browser.newContext({
+      deviceScaleFactor: 2,
       ...mediaOptions,
       viewport,
       baseURL: url,
-      deviceScaleFactor: 2,
       locale: BROWSER_LOCALES[language],
       timezoneId: 'UTC',
     });

@@ -125,3 +125,17 @@ defineFlow('mounts few rows for 11,000 tasks', async (app) => {
   await app.page.getByRole('heading', { name: 'Available now' }).waitFor();
   assert.ok((await app.page.getByRole('button').count()) < 60);
 });
+
+defineFlow('keeps a 120-character title whole and Done usable at double text size', async (app) => {
+  await app.runDevCommand('Longest text');
+  await app.swipeToNextCard();
+  await app.page.locator('[dir=auto]').evaluateAll((elements) => {
+    for (const element of elements) element.style.zoom = '2';
+  });
+  const title = app.findCurrentCard().getByTestId('task-title');
+  assert.equal(await title.evaluate((element) => element.scrollHeight - element.clientHeight), 0);
+
+  await app.pressControl('Done');
+
+  await app.waitForText('Bite 9 of 20 done');
+});

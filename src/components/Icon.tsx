@@ -14,5 +14,7 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): ReactElement {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Ionicons name={name} size={size} color={colors[color]} aria-hidden style={{ flexShrink: 0 }} />
+  );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export type LoadErrorKind = 'database' | 'newerDatabase' | 'crash';
+type LoadErrorKind = 'database' | 'newerDatabase' | 'crash';
 
 interface LoadErrorStateProps {
   kind: LoadErrorKind;

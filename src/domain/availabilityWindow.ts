@@ -35,15 +35,6 @@ export function getNextWindowOpening(window: AvailabilityWindow, from: number): 
   return getNextWindowOpening(window, advanceWithinUtcOffset(from, duration));
 }
 
-/** Returns the first instant >= `from` at which `window` is closed. */
-export function getNextWindowClosing(window: AvailabilityWindow, from: number): number {
-  const wallClock = getWallClock(from);
-  if (!isWindowOpen(window, wallClock)) return from;
-
-  const duration = getDurationBetween(wallClock.timeOfDay, window.end);
-  return getNextWindowClosing(window, advanceWithinUtcOffset(from, duration));
-}
-
 function getDurationBetween(startTimeOfDay: string, endTimeOfDay: string): number {
   return (
     (getMinutesSinceMidnight(endTimeOfDay) - getMinutesSinceMidnight(startTimeOfDay)) * MINUTE_MS

@@ -1,7 +1,7 @@
 import type { Task } from './task';
 import { DAY_MS, hasPassed } from './time';
 
-export type UrgencyLevel = 'day' | 'threeDays' | 'week' | 'none';
+type UrgencyLevel = 'day' | 'threeDays' | 'week' | 'none';
 
 /** Inclusive upper bound of the time left until the deadline, for each level. */
 export const URGENCY_THRESHOLDS = { day: DAY_MS, threeDays: 3 * DAY_MS, week: 7 * DAY_MS } as const;
@@ -18,7 +18,7 @@ export const SCORE_TERMS = ['urgency', 'orange', 'reminder', 'frog', 'age'] as c
 
 export type ScoreTerm = (typeof SCORE_TERMS)[number];
 
-export type Score = Record<ScoreTerm | 'total', number>;
+type Score = Record<ScoreTerm | 'total', number>;
 
 export function getUrgencyLevel(task: Task, now: number): UrgencyLevel {
   if (task.deadline === null) return 'none';

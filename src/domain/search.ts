@@ -1,7 +1,8 @@
-// Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. Marks that form a
-// different letter, such as Indic vowel signs and Japanese dakuten, are not listed.
-const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
-const APOSTROPHE_PATTERN = /[’‘ʼ´`′]/g;
+// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and the emoji selector.
+// Marks that form a different letter, such as Indic vowel signs and dakuten, are not listed.
+const ACCENT_PATTERN =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\ufe0f]/g;
+const APOSTROPHE_PATTERN = /[’‘ʼʻ´`′]/g;
 
 // Letters that Unicode decomposition and lower-casing leave distinct from their search form.
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -11,6 +12,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ħ: 'h',
   ı: 'i',
   ς: 'σ',
 };

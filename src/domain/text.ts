@@ -3,14 +3,25 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+/** UTF-8 cannot encode a lone surrogate: SQLite would return it as three code points. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (match) =>
+    match.length === 2 ? match : '\ufffd',
+  );
+}
+
 /** Replaces each run of control characters, line breaks included, with a space, and trims. */
 export function normalizeLine(text: string): string {
-  return text.replace(/[\u0000-\u001f]+/g, ' ').trim();
+  return replaceLoneSurrogates(text)
+    .replace(/[\u0000-\u001f]+/g, ' ')
+    .trim();
 }
 
 /** Trims `text` and removes NUL characters, at which SQLite would truncate it. */
 export function normalizeParagraphs(text: string): string {
-  return text.replace(/\u0000/g, '').trim();
+  return replaceLoneSurrogates(text)
+    .replace(/\u0000/g, '')
+    .trim();
 }
 
 export function splitLines(text: string): string[] {

@@ -10,7 +10,7 @@ import type { SettingsState } from './settingsStore';
 import type { TaskState } from './tasks/taskStore';
 import type { UiState } from './uiStore';
 
-export interface AppContextValue {
+interface AppContextValue {
   dependencies: AppDependencies;
   stores: AppStores;
 }

@@ -6,7 +6,7 @@ import type { ErrorReporter } from '@/services/errors/errorReporter';
 /** Long enough for the frame that shows a change to be drawn first. */
 const SYNC_DELAY_MS = 300;
 
-export interface DeferredSync {
+interface DeferredSync {
   requestSync: () => void;
   stopSync: () => void;
 }

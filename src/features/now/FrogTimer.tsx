@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -16,6 +16,8 @@ import { useSecondsUntil } from './useSecondsUntil';
 
 const TOTAL_SECONDS = FROG_TIMER_DURATION_MS / 1000;
 
+const MIN_MESSAGE_WIDTH = 100;
+
 interface FrogTimerProps {
   endTime: number;
   onStop: () => void;
@@ -25,6 +27,7 @@ interface FrogTimerProps {
 
 export function FrogTimer({ endTime, onStop, onRestart, onMoveOn }: FrogTimerProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   // The limit applies when the phone's clock was set back after the start.
   const secondsLeft = Math.min(useSecondsUntil(endTime), TOTAL_SECONDS);
 
@@ -65,7 +68,11 @@ export function FrogTimer({ endTime, onStop, onRestart, onMoveOn }: FrogTimerPro
           <AppText variant="taskTitle" color="frog" role="timer">
             {`${Math.floor(secondsLeft / 60)}:${String(secondsLeft % 60).padStart(2, '0')}`}
           </AppText>
-          <AppText variant="detail" color="frog" style={styles.message}>
+          <AppText
+            variant="detail"
+            color="frog"
+            style={{ flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH * fontScale }}
+          >
             {t('now.frog.running')}
           </AppText>
         </View>
@@ -81,7 +88,7 @@ export function FrogTimer({ endTime, onStop, onRestart, onMoveOn }: FrogTimerPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  message: { flexGrow: 1, flexBasis: 100 },
+
   stopButton: {
     alignItems: 'center',
     justifyContent: 'center',

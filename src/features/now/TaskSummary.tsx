@@ -104,6 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   text: { gap: spacing.sm, paddingTop: 14 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1, alignSelf: 'center' },
 }));
