@@ -48,6 +48,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'import/order': [
         'error',

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import type { ScheduledNotification } from '@/services/notifications/notifier';
 
 import type { DevDependencies } from './createDevDependencies';
+import { DevOverlay } from './DevOverlay';
 
 const POLL_INTERVAL_MS = 500;
 const VISIBLE_DURATION_MS = 6000;
@@ -39,19 +40,21 @@ export function DeliveredNotification({
 
   if (!notification) return null;
   return (
-    <View testID="dev-notification" style={styles.banner}>
-      <RowGroup>
-        <Row
-          leading={<IconTile icon="notifications" tone="plain" />}
-          title={notification.title}
-          detail={notification.body}
-          onPress={() => {
-            setNotification(undefined);
-            notifier.tapNotification(notification.id);
-          }}
-        />
-      </RowGroup>
-    </View>
+    <DevOverlay>
+      <View testID="dev-notification" style={styles.banner}>
+        <RowGroup>
+          <Row
+            leading={<IconTile icon="notifications" tone="plain" />}
+            title={notification.title}
+            detail={notification.body}
+            onPress={() => {
+              setNotification(undefined);
+              notifier.tapNotification(notification.id);
+            }}
+          />
+        </RowGroup>
+      </View>
+    </DevOverlay>
   );
 }
 

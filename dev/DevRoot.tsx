@@ -6,6 +6,7 @@ import { AppRoot } from '@/AppRoot';
 import { createDevDependencies, type DevDependencies } from './createDevDependencies';
 import { DeliveredNotification } from './DeliveredNotification';
 import { DevMenu, type DevCommand } from './DevMenu';
+import { DevOverlay } from './DevOverlay';
 
 // Rendering ExpoRoot again would remount every route.
 const MemoizedAppRoot = memo(AppRoot);
@@ -38,14 +39,16 @@ export function DevRoot(): ReactElement | null {
         style={styles.menuButton}
       />
       {isMenuOpen && (
-        <DevMenu
-          dependencies={dependencies}
-          onClose={() => setIsMenuOpen(false)}
-          onRestart={(command) => {
-            setIsMenuOpen(false);
-            setRestart({ command });
-          }}
-        />
+        <DevOverlay>
+          <DevMenu
+            dependencies={dependencies}
+            onClose={() => setIsMenuOpen(false)}
+            onRestart={(command) => {
+              setIsMenuOpen(false);
+              setRestart({ command });
+            }}
+          />
+        </DevOverlay>
       )}
     </View>
   );

@@ -9,4 +9,6 @@ textarea {
 textarea {
   field-sizing: content;
 }
-[dir='auto'] { min-width: 0; }
+[dir='auto'] {
+  min-width: 0;
+}

@@ -14,8 +14,9 @@ export function suppressClickAfterDrag(): void {
     'click',
     (event) => {
       // `detail` is 0 for a keyboard click, which has no pointer position.
-      if (event.detail > 0 && Math.abs(event.clientX - startX) > MAX_CLICK_TRAVEL_PX)
+      if (event.detail > 0 && Math.abs(event.clientX - startX) > MAX_CLICK_TRAVEL_PX) {
         event.stopPropagation();
+      }
     },
     { capture: true },
   );

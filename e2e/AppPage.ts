@@ -121,8 +121,9 @@ export class AppPage {
   async runDevCommand(name: string, role: Role = 'button'): Promise<void> {
     await this.findControl('Dev menu').click();
     await this.pressControl(name, role);
-    if (await this.page.getByTestId('dev-menu').isVisible())
+    if (await this.page.getByTestId('dev-menu').isVisible()) {
       await this.pressControl('Close the dev menu');
+    }
     await this.waitUntilStarted();
   }
 

@@ -5,12 +5,12 @@ import { Semaphore } from 'async-mutex';
 
 import type { PhoneOptions } from './AppPage';
 import { findLayoutProblems } from './findLayoutProblems';
-import * as setupScenarios from './scenarios/setup';
 import * as editorScenarios from './scenarios/editor';
 import * as listScenarios from './scenarios/lists';
 import * as nowScenarios from './scenarios/now';
 import * as repairScenarios from './scenarios/repair';
 import type { Scenario } from './scenarios/scenario';
+import * as setupScenarios from './scenarios/setup';
 import { startPreview } from './startPreview';
 
 const SCENARIOS: Record<string, Scenario> = {

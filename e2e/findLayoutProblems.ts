@@ -9,8 +9,9 @@ export function findLayoutProblems(page: Page): Promise<string[]> {
     for (const element of document.querySelectorAll<HTMLElement>(
       `[dir=auto], ${controlSelector}`,
     )) {
-      if (element.offsetWidth === 0 || element.closest('[aria-hidden=true], [data-testid^=dev-]'))
+      if (element.offsetWidth === 0 || element.closest('[aria-hidden=true], [data-testid^=dev-]')) {
         continue;
+      }
       const name = element.ariaLabel ?? element.innerText.slice(0, 40);
       const { left, right } = element.getBoundingClientRect();
       if (left < 0 || right > innerWidth) problems.push(`"${name}" extends past the screen`);

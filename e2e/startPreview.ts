@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import serveFiles from 'serve-handler';
 
-import { launchChromium } from '../scripts/launchChromium';
 import { AppPage, type PhoneOptions } from './AppPage';
+import { launchChromium } from '../scripts/launchChromium';
 
 /** Serves the exported dev entry on loopback, and launches Chromium. */
 export async function startPreview() {

@@ -3,6 +3,7 @@ import type { Device } from '@/services/device';
 
 export class FakeDevice implements Device {
   locale: DeviceLocale;
+  launchTimeZone = 'UTC';
   reloadCount = 0;
   systemSettingsOpenCount = 0;
 

@@ -20,7 +20,13 @@ export async function pressControl(role: string, name: Name): Promise<void> {
 
 export const pressButton = (name: Name) => pressControl('button', name);
 export const pressRadio = (name: Name) => pressControl('radio', name);
-export const pressTab = (name: Name) => pressControl('tab', name);
+
+/** On iOS a tab is a button with a selection state. */
+export async function pressTab(name: Name): Promise<void> {
+  const controls = screen.getAllByRole(/^(tab|button)$/, { name });
+  fireEvent.press(controls.find(({ props }) => props.accessibilityState.selected !== undefined));
+  await advanceTimers();
+}
 
 /** Taps twice, 100 ms apart. The second tap is skipped when the button has already gone. */
 export async function doubleTapButton(name: Name): Promise<void> {

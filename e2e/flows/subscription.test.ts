@@ -1,8 +1,9 @@
 import { defineFlow } from './defineFlow';
 
 defineFlow('takes a new user from onboarding to a completed task', async (app) => {
-  for (const label of ['Next', 'Next', 'Next', 'Allow notifications', 'Continue'])
+  for (const label of ['Next', 'Next', 'Next', 'Allow notifications', 'Continue']) {
     await app.pressControl(label);
+  }
   await app.pressControl('Start 14-day free trial');
   await app.pressControl('Continue');
   await app.pressControl('Add a task');

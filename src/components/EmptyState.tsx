@@ -17,8 +17,8 @@ interface EmptyStateProps {
   tone: Tone;
   title: string;
   message: string;
-  /** `medium` suits a screen whose header leaves less room. */
-  preferredSize?: 'large' | 'medium';
+  /** The size of the picture. A compact layout always uses `small`. */
+  preferredSize?: keyof typeof ART_SIZES;
   children?: ReactNode;
 }
 

@@ -91,5 +91,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  titleAndDetail: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink as well, Yoga would give this a basis of 0 and never wrap the value.
+  titleAndDetail: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -48,7 +54,8 @@ export function Touchable({
 
   return (
     <AnimatedPressable
-      role={role}
+      // iOS has no trait for `tab`, and would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-checked={isCheckable ? isSelected : undefined}
       aria-selected={isCheckable ? undefined : isSelected}
       onPress={() => {

@@ -64,9 +64,9 @@ function groupQueuedTasks(openTasks: readonly Task[], query: QueueQuery): BagGro
   for (const task of openTasks) {
     const availability = getAvailability(task, query, wallClock);
     if (availability === 'available' || availability === 'closed') continue;
-    if (availability === 'otherContext' || availability === 'inRepair')
+    if (availability === 'otherContext' || availability === 'inRepair') {
       hiddenTasks[availability].push(task);
-    else returningTasks.push({ task, time: getNextAvailableTime(task, query.now) });
+    } else returningTasks.push({ task, time: getNextAvailableTime(task, query.now) });
   }
   returningTasks.sort(
     (first, second) => first.time - second.time || compareByDeadline(first.task, second.task),

@@ -6,6 +6,8 @@ import type { DeviceLocale } from '@/domain/deviceLocale';
 
 /** The operating system functions that the app calls. */
 export interface Device {
+  /** The time zone when the JavaScript runtime started. */
+  launchTimeZone: string | null;
   getLocale(): DeviceLocale;
   reloadApp(): Promise<void>;
   openSystemSettings(): Promise<void>;
@@ -13,6 +15,7 @@ export interface Device {
 
 export function createDevice(): Device {
   return {
+    launchTimeZone: getCalendars()[0].timeZone,
     getLocale: () => {
       const locales = getLocales();
       const [calendar] = getCalendars();

@@ -24,8 +24,9 @@ export function createAppStores(dependencies: AppDependencies): AppStores {
   const device = createDeviceStore(dependencies);
   const ui = createUiStore();
   settings.subscribe((state, previous) => {
-    if (state.settings.currentContextId !== previous.settings.currentContextId)
+    if (state.settings.currentContextId !== previous.settings.currentContextId) {
       ui.getState().selectTask(null);
+    }
   });
   return {
     tasks: createTaskStore(dependencies, entitlement),

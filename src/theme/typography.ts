@@ -5,11 +5,12 @@ const SEMI_BOLD = 'Nunito-SemiBold';
 const BOLD = 'Nunito-Bold';
 const EXTRA_BOLD = 'Nunito-ExtraBold';
 
+// Below about 1.3 times the font size, iOS clips the accents of capital letters.
 export const typography = {
-  screenTitle: { fontFamily: EXTRA_BOLD, fontSize: 30, lineHeight: 38 },
-  taskTitle: { fontFamily: EXTRA_BOLD, fontSize: 27, lineHeight: 33 },
-  sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 22, lineHeight: 28 },
-  modalTitle: { fontFamily: EXTRA_BOLD, fontSize: 19, lineHeight: 24 },
+  screenTitle: { fontFamily: EXTRA_BOLD, fontSize: 30, lineHeight: 40 },
+  taskTitle: { fontFamily: EXTRA_BOLD, fontSize: 27, lineHeight: 36 },
+  sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 22, lineHeight: 29 },
+  modalTitle: { fontFamily: EXTRA_BOLD, fontSize: 19, lineHeight: 25 },
   panelTitle: { fontFamily: BOLD, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: EXTRA_BOLD, fontSize: 17, lineHeight: 22 },
   rowTitle: { fontFamily: BOLD, fontSize: 16, lineHeight: 22 },

@@ -10,8 +10,8 @@ let consoleMessages: string[] = [];
 
 beforeEach(() => {
   jest.useRealTimers();
-consoleMessages = [];
-for (const method of ['warn', 'error'] as const) {
+  consoleMessages = [];
+  for (const method of ['warn', 'error'] as const) {
     jest.spyOn(console, method).mockImplementation((...values) => {
       consoleMessages.push(format(...values));
     });
@@ -19,7 +19,6 @@ for (const method of ['warn', 'error'] as const) {
 });
 
 afterEach(() => {
-  
   setTimeZone('UTC');
   if (consoleMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);

@@ -62,7 +62,7 @@ export function CalendarGrid({
         <AppText
           variant="modalTitle"
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
           style={styles.title}
         >

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import type { BiteInput } from '@/domain/taskInput';
@@ -12,6 +12,8 @@ import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+
+const FOCUS_DELAY_MS = 100;
 
 interface BiteRowProps {
   bite: BiteInput;
@@ -36,6 +38,14 @@ export function BiteRow({
   const styles = useStyles();
   // The sortable list passes new props one render late, which would move the caret.
   const [title, setTitle] = useState(bite.title);
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    // A new row starts at the top of the list. Focusing it there would scroll the form away.
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [autoFocus]);
 
   function changeTitle(newTitle: string, followingTitles: string[]): void {
     setTitle(newTitle);
@@ -65,7 +75,7 @@ export function BiteRow({
         variant="rowTitle"
         value={title}
         onChangeText={handleChangeText}
-        autoFocus={autoFocus}
+        ref={inputRef}
         // A single-line input would drop the line breaks of pasted text.
         multiline
 

@@ -39,7 +39,7 @@ export function PagerPage({
 }: PagerPageProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const animatedSlot = useSharedValue(slot);
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(slot === 0 ? 1 : 0);
   const exitProgress = useSharedValue(0);
   const isCurrent = slot === 0 && !isExiting;
 

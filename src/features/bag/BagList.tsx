@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { GroupedList } from '@/components/GroupedList';
 import { LoadErrorState } from '@/components/LoadErrorState';
@@ -32,6 +33,7 @@ export function BagList({
   const { describeUnavailability, describeDeadline, describeSize } = useTaskDescriber();
   const { aboveTabBar } = useScreenInsets();
   const now = useNow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { data: groups, hasFailed, retryQuery, loadNextPage } = useBagGroups(segment, searchQuery);
 
   function getGroupTitle({ heading }: BagGroup): string {
@@ -54,9 +56,10 @@ export function BagList({
   if (!groups || groups.length === 0) {
     return (
       <ScrollView
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
-          flexGrow: 1,
+          flexGrow: isKeyboardVisible ? 0 : 1,
           paddingHorizontal: SCREEN_PADDING,
           paddingBottom: aboveTabBar,
         }}

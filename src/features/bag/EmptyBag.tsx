@@ -31,7 +31,7 @@ export function EmptyBag({
       <EmptyState
         character="bag"
         tone="plain"
-        preferredSize="medium"
+        preferredSize="small"
         title={t('bag.noResults.title')}
         message={t('bag.noResults.message', { query: searchQuery })}
       >

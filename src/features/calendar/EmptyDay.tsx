@@ -15,12 +15,13 @@ export function EmptyDay({ dayKey }: { dayKey: string }): ReactElement {
   const { formatDate } = useFormatter();
   const openForm = useOpenForm();
   const todayKey = getDayKey(useNow());
-  if (dayKey < todayKey)
+  if (dayKey < todayKey) {
     return (
       <AppText variant="detail" color="textSecondary">
         {t('calendar.nothingOpen')}
       </AppText>
     );
+  }
 
   const morning = setTimeOfDay(parseDayKey(dayKey), MORNING_TIME);
   return (

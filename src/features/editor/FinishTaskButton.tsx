@@ -33,8 +33,9 @@ export function FinishTaskButton({
     runTaskAction(
       async (actions) => {
         const draftResult = await submitDraft?.(actions);
-        if (draftResult && (draftResult.status !== 'saved' || !isTaskOpen(draftResult.task)))
+        if (draftResult && (draftResult.status !== 'saved' || !isTaskOpen(draftResult.task))) {
           return draftResult;
+        }
         return actions.completeTask(task.id);
       },
       {
@@ -52,7 +53,7 @@ export function FinishTaskButton({
     else setIsDeciding(true);
   }
 
-  if (type !== 'orange')
+  if (type !== 'orange') {
     return (
       <Button
         variant="tonal"
@@ -61,6 +62,7 @@ export function FinishTaskButton({
         onPress={completeTask}
       />
     );
+  }
   return (
     <>
       <Button

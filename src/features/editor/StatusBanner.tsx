@@ -17,8 +17,9 @@ export function StatusBanner({ task }: { task: Task }): ReactElement | null {
   if (reason === null) return null;
 
   if (task.status === 'removed') return <Banner tone="plain" icon="trash" message={reason} />;
-  if (availability === 'closed')
+  if (availability === 'closed') {
     return <Banner tone="brand" icon="checkmark-circle" message={reason} />;
+  }
   if (availability === 'inRepair') {
     const hint = t(task.repairReason === 'expired' ? 'editor.expiredHint' : 'editor.repairHint');
     return <Banner tone="plain" icon="build" title={reason} message={hint} />;

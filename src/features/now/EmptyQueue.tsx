@@ -40,10 +40,11 @@ export function EmptyQueue(): ReactElement {
       };
     }
     const nextTime = findEarliestAvailableTime(openTasks, query);
-    if (nextTime !== null)
+    if (nextTime !== null) {
       return {
         message: t('now.empty.nextTask', { when: formatDateTimePhrase(nextTime, query.now) }),
       };
+    }
 
     const repairCount = openTasks.filter(isInRepair).length;
     if (repairCount === 0) return { message: t('now.empty.noTasks') };

@@ -30,10 +30,11 @@ export function FrogOffer({
   function acceptOffer(): void {
     onAccept();
     if (isFrog) startTimer();
-    else
+    else {
       runTaskAction((actions) => actions.convertToFrog(task.id), {
         getMessage: () => t('now.frog.converted'),
       });
+    }
   }
 
   return (

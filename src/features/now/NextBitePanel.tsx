@@ -23,7 +23,7 @@ export function NextBitePanel({
       <AppText variant="sectionLabel" color="elephant">
         {t('now.nextBite', { position: doneCount + 1, total: task.bites.length })}
       </AppText>
-      <AppText variant="panelTitle" aria-live="polite">
+      <AppText variant="panelTitle" accessibilityLiveRegion="polite">
         {getNextBite(task)?.title}
       </AppText>
       <ProgressBar value={doneCount} total={task.bites.length} tone="elephant" />

@@ -76,7 +76,7 @@ export function TaskSummary({
             {task.title}
           </AppText>
           {!hasScene && (
-            <View role="img" aria-label={typeName}>
+            <View role="img" aria-label={typeName} collapsable={false}>
               <TypeTile type={task.type} />
             </View>
           )}

@@ -26,8 +26,9 @@ export function FixFields({ kind, original, form, errors }: FixFieldsProps): Rea
   const { formatDuration } = useFormatter();
   const hasExpired = hasPassed(original.deadline, useNow());
   const { input, updateInput } = form;
-  if (kind === 'deadline')
+  if (kind === 'deadline') {
     return <DeadlineChoices original={original} form={form} errors={errors} />;
+  }
 
   return (
     <>

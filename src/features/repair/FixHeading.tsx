@@ -15,8 +15,9 @@ export function FixHeading({ kind, title }: { kind: RepairFixKind; title: string
   const isCompact = useIsCompactLayout();
   const { character, tone } = FIX_APPEARANCE[kind];
   const prompt = t(`repair.prompts.${kind}`);
-  if (isCompact)
+  if (isCompact) {
     return <CharacterCard character={character} tone={tone} title={title} message={prompt} />;
+  }
 
   return (
     <SceneCard character={character} tone={tone} sceneHeight={kind === 'deadline' ? 120 : 170}>

@@ -31,8 +31,9 @@ export function FixPreview({
 
   function describeReturn(): string {
     const position = getQueuePosition(task, openTasks, query);
-    if (position !== null)
+    if (position !== null) {
       return t('repair.preview.position', { position: formatOrdinal(position) });
+    }
     const returnTime = getNextAvailableTime(task, query.now);
     return returnTime > query.now
       ? t('task.returns', { when: formatDateTimePhrase(returnTime, query.now) })

@@ -24,12 +24,13 @@ export function RootLayout(): ReactElement {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
 
-  if (isLoading)
+  if (isLoading) {
     return (
       <Screen>
         <LoadingIndicator />
       </Screen>
     );
+  }
   return (
     <>
       <StatusBar style="auto" />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useDependencies, useDeviceStore, useUiStore } from '@/state/AppContext';
 
@@ -10,10 +10,10 @@ export function useTimeZoneReload(): void {
   const { device, errorReporter } = useDependencies();
   const timeZone = useDeviceStore((state) => state.locale.timeZone);
   const hasDraft = useUiStore((state) => state.draftCount > 0);
-  const [launchTimeZone] = useState(timeZone);
 
   useEffect(() => {
-    if (timeZone !== launchTimeZone && !hasDraft)
+    if (timeZone !== device.launchTimeZone && !hasDraft) {
       device.reloadApp().catch(errorReporter.reportError);
-  }, [device, errorReporter, hasDraft, launchTimeZone, timeZone]);
+    }
+  }, [device, errorReporter, hasDraft, timeZone]);
 }
