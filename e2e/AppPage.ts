@@ -76,6 +76,22 @@ export class AppPage {
     await this.waitUntilSettled();
   }
 
+  /** Both taps go to the same screen position, whatever is there by the second one. */
+  async doubleTapButton(name: string): Promise<void> {
+    const box = await this.findControl(name).boundingBox();
+    const tap = { x: box.x + box.width / 2, y: box.y + box.height / 2, clickCount: 1 };
+    const session = await this.page.context().newCDPSession(this.page);
+    // Explicit timestamps keep the taps 100 ms apart on a slow machine.
+    const startSeconds = Date.now() / 1000;
+    for (const timestamp of [startSeconds, startSeconds + 0.1]) {
+      for (const type of ['mousePressed', 'mouseReleased'] as const) {
+        await session.send('Input.dispatchMouseEvent', { ...tap, type, button: 'left', timestamp });
+      }
+      await this.page.waitForTimeout(200);
+    }
+    await this.waitUntilSettled();
+  }
+
   async fillField(label: string, text: string): Promise<void> {
     await this.findControl(label, 'textbox').fill(text);
   }
@@ -130,6 +146,17 @@ export class AppPage {
   async restartApp(): Promise<void> {
     await this.page.goto('/');
     await this.waitUntilStarted();
+  }
+
+  /** Rejects unless the centre of `element` comes into the viewport. Scrolls nothing. */
+  async waitUntilInViewport(element: Locator): Promise<void> {
+    await this.page.waitForFunction(
+      (node) => {
+        const { x, y, width, height } = node.getBoundingClientRect();
+        return document.elementFromPoint(x + width / 2, y + height / 2) !== null;
+      },
+      await element.elementHandle(),
+    );
   }
 
   waitUntilSettled(): Promise<void> {

@@ -83,11 +83,8 @@ defineFlow(
     await app.pressControl('Add a bite');
     await app.page.keyboard.type('Hand over the keys', { delay: 30 });
 
-    for (const control of [app.findControl('Bite 8', 'textbox'), app.findControl('Save')]) {
-      const { y, height } = await control.boundingBox();
-      const centerY = y + height / 2;
-      assert.ok(centerY > 0 && centerY < 568, `centerY ${centerY} is outside the viewport`);
-    }
+    await app.waitUntilInViewport(app.findControl('Bite 8', 'textbox'));
+    await app.waitUntilInViewport(app.findControl('Save'));
   },
   { phone: '320x568' },
 );
@@ -112,8 +109,7 @@ defineFlow('pages the week strip', async (app) => {
   await app.pressControl('Next week');
 
   await app.waitForText('Book the car service');
-  const { x } = await app.findControl('Wednesday 13 January').boundingBox();
-  assert.ok(x > 0 && x < 390, `x ${x} is outside the viewport`);
+  await app.waitUntilInViewport(app.findControl('Wednesday 13 January'));
 });
 
 defineFlow('mounts few rows for 11,000 tasks', async (app) => {

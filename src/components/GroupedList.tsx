@@ -28,6 +28,7 @@ interface GroupedListProps<Group extends ListGroup> {
   renderItem: (item: ItemOf<Group>) => ReactElement;
   renderEmptyGroup?: (group: Group) => ReactElement;
   header?: ReactElement | null;
+  footer?: ReactElement | null;
   onEndReached?: () => void;
 }
 
@@ -38,6 +39,7 @@ export function GroupedList<Group extends ListGroup>({
   renderItem,
   renderEmptyGroup,
   header,
+  footer,
   onEndReached,
 }: GroupedListProps<Group>): ReactElement {
   const styles = useStyles();
@@ -76,6 +78,7 @@ export function GroupedList<Group extends ListGroup>({
       keyExtractor={({ group, item }) => `${group.id}/${item?.id}`}
       getItemType={({ item }) => (item === null ? 'heading' : 'row')}
       ListHeaderComponent={header && <View style={styles.heading}>{header}</View>}
+      ListFooterComponent={footer}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -1,13 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { SCREEN_PADDING, spacing } from '@/theme/dimensions';
 import { createThemedStyles } from '@/theme/useTheme';
 
-/** Keeps the row below a focused field, such as its error or "Add a bite", above the keyboard. */
-const FOCUSED_FIELD_MARGIN = 80;
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -16,6 +15,8 @@ interface ScreenProps {
   /** When false, the children fill the screen and set their own padding. */
   isScrollable?: boolean;
   hasTabBar?: boolean;
+  /** Each change scrolls to the topmost validation error. */
+  submitCount?: number;
   children: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function Screen({
   footer,
   isScrollable = true,
   hasTabBar,
+  submitCount,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -36,16 +38,13 @@ export function Screen({
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? spacing.md : bottomInset },
-          ]}
+        <FormScrollView
+          submitCount={submitCount}
+          footerHeight={footerHeight}
+          paddingBottom={footer ? spacing.md : bottomInset}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       ) : (
         children
       )}
@@ -66,7 +65,7 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas, overflow: 'hidden' },
   header: { gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
-  content: { flexGrow: 1, gap: 14, paddingHorizontal: SCREEN_PADDING },
+
   footer: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_PADDING,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -17,11 +17,13 @@ import Animated, {
 import { playSelectionHaptic } from '@/services/haptics';
 import { durations, PRESSED_SCALE } from '@/theme/motion';
 
+import { detectRetargetedTap } from './doubleTapFilter';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_TIMING = { duration: durations.press, reduceMotion: ReduceMotion.Never };
 const PRESSED_OPACITY = 0.75;
 
-export type TouchableRole = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
+export type TouchableRole = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab' | 'alert';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'role'> {
   onPress: () => void;
@@ -44,6 +46,8 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isFading = useReducedMotion() || feedback === 'fade';
+  const controlId = useId();
+  const isRetargetedRef = useRef(false);
   const pressProgress = useSharedValue(0);
   const feedbackStyle = useAnimatedStyle(() =>
     isFading
@@ -59,10 +63,16 @@ export function Touchable({
       aria-checked={isCheckable ? isSelected : undefined}
       aria-selected={isCheckable ? undefined : isSelected}
       onPress={() => {
+        const isIgnored = isRetargetedRef.current;
+        isRetargetedRef.current = false;
+        if (isIgnored) return;
         if (isSelected !== undefined) playSelectionHaptic();
         onPress();
       }}
-      onPressIn={() => pressProgress.set(withTiming(1, PRESS_TIMING))}
+      onPressIn={(event) => {
+        isRetargetedRef.current = detectRetargetedTap(controlId, event);
+        pressProgress.set(withTiming(1, PRESS_TIMING));
+      }}
       onPressOut={() => pressProgress.set(withTiming(0, PRESS_TIMING))}
       style={[style, feedbackStyle]}
       {...pressableProps}

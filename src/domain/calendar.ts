@@ -1,7 +1,7 @@
 import { getNextAvailableTime } from './availability';
 import { compareByDeadline } from './queue';
 import { isInRepair, type Task } from './task';
-import { getDayKey } from './time';
+import { getDayKey, hasPassed } from './time';
 
 export const CALENDAR_EVENT_KINDS = ['deadline', 'available', 'reminder'] as const;
 
@@ -28,8 +28,9 @@ export function buildCalendarDays(
   openTasks: readonly Task[],
   startTime: number,
   endTime: number,
+  now: number,
 ): Map<string, CalendarEntry[]> {
-  const eventsByDay = groupEventsByDay(openTasks, startTime, endTime);
+  const eventsByDay = groupEventsByDay(openTasks, startTime, endTime, now);
   return new Map(
     [...eventsByDay]
       .sort(([firstDayKey], [secondDayKey]) => (firstDayKey < secondDayKey ? -1 : 1))
@@ -51,11 +52,12 @@ function groupEventsByDay(
   openTasks: readonly Task[],
   startTime: number,
   endTime: number,
+  now: number,
 ): Map<string, CalendarEvent[]> {
   const eventsByDay = new Map<string, CalendarEvent[]>();
   for (const kind of CALENDAR_EVENT_KINDS) {
     for (const task of openTasks) {
-      const time = getEventTime(task, kind);
+      const time = getEventTime(task, kind, now);
       if (time === null || time < startTime || time >= endTime) continue;
       const event = { task, kind, time };
       const dayKey = getDayKey(time);
@@ -83,9 +85,19 @@ function compareByTime(first: CalendarEvent, second: CalendarEvent): number {
   return first.time - second.time || compareByDeadline(first.task, second.task);
 }
 
-/** The availability start includes a delay and the window. A flagged task has none. */
-function getEventTime(task: Task, kind: CalendarEventKind): number | null {
+function getEventTime(task: Task, kind: CalendarEventKind, now: number): number | null {
   if (kind === 'deadline') return task.deadline;
   if (kind === 'reminder') return task.reminderAt;
-  return isInRepair(task) ? null : getNextAvailableTime(task, task.availableFrom);
+  return getAvailabilityStart(task, now);
+}
+
+/**
+ * Returns when `task` next becomes available or, if it already is, when it first did. A task that is
+ * flagged, or whose deadline comes first, has no start.
+ */
+function getAvailabilityStart(task: Task, now: number): number | null {
+  if (isInRepair(task)) return null;
+  const nextTime = getNextAvailableTime(task, now);
+  if (nextTime === now) return getNextAvailableTime(task, task.availableFrom);
+  return hasPassed(task.deadline, nextTime) ? null : nextTime;
 }

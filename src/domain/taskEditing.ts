@@ -1,8 +1,27 @@
+import { dequal } from 'dequal';
+
 import { applyRepairFix, hasChangedBites, resetRepairState } from './repair';
 import { getNextBite, isInRepair, isTaskOpen, type Task } from './task';
-import { applyTaskInput, applyTextInput, type TaskInput } from './taskInput';
+import {
+  applyTaskInput,
+  applyTextInput,
+  getTaskInput,
+  normalizeTaskInput,
+  type TaskInput,
+} from './taskInput';
 import { hasPassed } from './time';
 import { getDefaultDeadline } from './timePresets';
+import { applyTimeTransitions } from './timeTransitions';
+import { validateTaskInput, type TaskErrors } from './validation';
+
+/** A draft can outlive its open task, when an Orange defaults while it is being edited. */
+export function validateTaskEdit(task: Task, input: TaskInput, now: number): TaskErrors {
+  const textOnlyEdit = { ...getTaskInput(task), title: input.title, notes: input.notes };
+  if (!isTaskOpen(task) && !dequal(normalizeTaskInput(input), normalizeTaskInput(textOnlyEdit))) {
+    return { status: 'taskClosed' };
+  }
+  return validateTaskInput(input, { now, original: task });
+}
 
 /**
  * Applies a validated editor `input`. On a flagged task, a changed deadline, type, bite list or
@@ -17,7 +36,13 @@ export function editTask(task: Task, input: TaskInput, now: number): Task {
     input.estimateMin !== task.estimateMin ||
     hasChangedBites(task, input);
   const isFix = isInRepair(task) && hasChangedPlan && !hasPassed(input.deadline, now);
-  return isFix ? applyRepairFix(task, input, now) : applyTaskInput(task, input, now);
+  if (isFix) return applyRepairFix(task, input, now);
+
+  const editedTask = applyTaskInput(task, input, now);
+  // A later `availableFrom` ends a stall, so that flag is evaluated again.
+  return editedTask.repairReason === 'stalled'
+    ? applyTimeTransitions({ ...editedTask, repairReason: 'none' }, now)
+    : editedTask;
 }
 
 /**

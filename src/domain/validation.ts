@@ -1,4 +1,5 @@
 import { getNextWindowOpening, type AvailabilityWindow } from './availabilityWindow';
+import type { ContextErrorCode } from './context';
 import type { Task } from './task';
 import { normalizeTaskInput, type BiteInput, type OptionInput, type TaskInput } from './taskInput';
 import { countCodePoints, getComparisonKey } from './text';
@@ -17,6 +18,8 @@ export const TASK_LIMITS = {
 } as const;
 
 export type TaskErrorCode =
+  | ContextErrorCode
+  | 'taskClosed'
   | 'titleRequired'
   | 'titleTooLong'
   | 'notesTooLong'
@@ -35,14 +38,16 @@ export type TaskErrorCode =
   | 'deadlineInPast'
   | 'deadlineBeforeStart'
   | 'reminderInPast'
-  | 'delayInPast'
+  | 'timeInPast'
   | 'windowDaysRequired'
   | 'windowEndNotAfterStart'
   | 'estimateRequired'
   | 'estimateOutOfRange'
   | 'estimateNotSmaller';
 
-export type TaskErrors = Partial<Record<keyof TaskInput | 'delayedUntil', TaskErrorCode>>;
+export type TaskErrors = Partial<
+  Record<keyof TaskInput | 'delayedUntil' | 'status', TaskErrorCode>
+>;
 
 type FieldError = TaskErrorCode | undefined;
 
@@ -69,7 +74,7 @@ export function validateTaskInput(rawInput: TaskInput, options: ValidationOption
 }
 
 export function validateDelay(delayedUntil: number, now: number): TaskErrors {
-  return hasPassed(delayedUntil, now) ? { delayedUntil: 'delayInPast' } : {};
+  return hasPassed(delayedUntil, now) ? { delayedUntil: 'timeInPast' } : {};
 }
 
 export function getFirstError(errors: TaskErrors): FieldError {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { CONTEXT_LIMITS, type ContextErrorCode } from '@/domain/context';
+import { CONTEXT_LIMITS } from '@/domain/context';
 import { TASK_LIMITS, type TaskErrorCode } from '@/domain/validation';
 
-export type ErrorCode = TaskErrorCode | ContextErrorCode | 'failed' | 'outdated';
+export type ErrorCode = TaskErrorCode | 'failed' | 'outdated';
 
 export function useErrorMessage(): (code: ErrorCode) => string {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import type { AvailabilityWindow } from '@/domain/availabilityWindow';
 import type { DeviceLocale } from '@/domain/deviceLocale';
 import type { Language } from '@/domain/settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time';
 
 import { createLocaleFormatter, type LocaleFormatter } from './localeFormatter';
 
@@ -26,7 +26,7 @@ export interface Formatter extends LocaleFormatter {
   formatShortDateTime: (time: number, now: number) => string;
   /** "10 min", "2 h 25 min". */
   formatDuration: (minuteCount: number) => string;
-  /** Rounds `duration` (milliseconds) to one unit: "45 min", "2 h", "5 days". */
+  /** A longer `duration` (milliseconds) gets a coarser unit: "1 h 30 min", "5 h", "2 days". */
   formatCountdown: (duration: number) => string;
   /** "Mon–Fri, 09:00–17:00". */
   formatWindow: (window: AvailabilityWindow) => string;
@@ -69,6 +69,15 @@ export function createFormatter(t: TFunction, language: Language, locale: Device
     return t('time.atTime', { time: timeText, count: parseInt(timeText, 10) });
   }
 
+  function formatDuration(minuteCount: number): string {
+    const hours = Math.floor(minuteCount / 60);
+    const minutes = minuteCount % 60;
+    if (hours === 0) return t('time.minutes', { minutes });
+    return minutes === 0
+      ? t('time.hours', { hours })
+      : t('time.hoursAndMinutes', { hours, minutes });
+  }
+
   function formatWeekdays(days: number[]): string {
     if (days.length === weekdays.length) return t('time.everyDay');
     const orderedDays = weekdays.filter((day) => days.includes(day));
@@ -98,19 +107,14 @@ export function createFormatter(t: TFunction, language: Language, locale: Device
       getAdjacentDay(time, now) === 'today'
         ? formatTime(time)
         : `${formatShortDay(time, now)} ${formatTime(time)}`,
-    formatDuration: (minuteCount) => {
-      const hours = Math.floor(minuteCount / 60);
-      const minutes = minuteCount % 60;
-      if (hours === 0) return t('time.minutes', { minutes });
-      return minutes === 0
-        ? t('time.hours', { hours })
-        : t('time.hoursAndMinutes', { hours, minutes });
-    },
+    formatDuration,
     formatCountdown: (duration) => {
       const minutes = Math.max(1, Math.ceil(duration / MINUTE_MS));
-      if (minutes < 60) return t('time.minutes', { minutes });
-      if (duration <= DAY_MS) return t('time.hours', { hours: Math.round(duration / HOUR_MS) });
-      return t('time.days', { count: Math.round(duration / DAY_MS) });
+      const hours = Math.floor(minutes / 60);
+      if (hours < 3) return formatDuration(minutes);
+      return hours < 48
+        ? formatDuration(hours * 60)
+        : t('time.days', { count: Math.round(hours / 24) });
     },
     formatWindow: ({ days, start, end }) =>
       `${formatWeekdays(days)}, ${formatTimeOfDay(start)}–${formatTimeOfDay(end)}`,

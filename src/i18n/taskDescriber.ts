@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { getAvailability, getNextAvailableTime, type QueueQuery } from '@/domain/availability';
 import type { TaskContext } from '@/domain/context';
 import { countDoneBites, getChosenOption, type Task } from '@/domain/task';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, hasPassed } from '@/domain/time';
 import { getFirstAvailableTime } from '@/domain/timeTransitions';
 
 import type { Formatter } from './formatter';
@@ -47,6 +47,15 @@ export function createTaskDescriber(
     return t('task.expired', { when: formatter.formatDayPhrase(task.deadline ?? now, now) });
   }
 
+  function describeReturn(task: Task, reason: 'delayed' | 'notYet' | 'outsideWindow'): string {
+    const returnTime = getNextAvailableTime(task, now);
+    const text =
+      reason === 'delayed'
+        ? t('task.delayed', { dateTime: formatter.formatShortDateTime(returnTime, now) })
+        : t(`task.${reason}`, { when: formatter.formatDateTimePhrase(returnTime, now) });
+    return joinDetails(text, hasPassed(task.deadline, returnTime) && t('task.afterDeadline'));
+  }
+
   return {
     describeUnavailability: (task) => {
       const availability = getAvailability(task, query);
@@ -61,15 +70,8 @@ export function createTaskDescriber(
           return t('task.otherContext', {
             name: contexts.find(({ id }) => id === task.contextId)?.name,
           });
-        case 'delayed':
-          return t('task.delayed', {
-            dateTime: formatter.formatShortDateTime(getNextAvailableTime(task, now), now),
-          });
-        case 'notYet':
-        case 'outsideWindow':
-          return t(`task.${availability}`, {
-            when: formatter.formatDateTimePhrase(getNextAvailableTime(task, now), now),
-          });
+        default:
+          return describeReturn(task, availability);
       }
     },
     describeDeadline: ({ deadline, type }) => {

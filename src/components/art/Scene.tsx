@@ -16,7 +16,7 @@ import { Character, type CharacterName } from './Character';
 
 const MAX_CHARACTER_SIZE = 230;
 /** Below this height there is no landscape, and the character moves to the side. */
-const MIN_LANDSCAPE_HEIGHT = 100;
+export const MIN_LANDSCAPE_HEIGHT = 100;
 const CLOUD_PATH = 'M12 36a12 12 0 0 1 0-24h2a17 17 0 0 1 32 0h4a12 12 0 0 1 0 24z';
 
 interface SceneProps {

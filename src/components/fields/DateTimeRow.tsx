@@ -14,6 +14,7 @@ interface DateTimeRowProps extends Omit<SummaryRowProps, 'summary' | 'onPress'> 
   emptyLabel?: string;
   /** The label of the chip that sets null. Without it, a value is required. */
   clearLabel?: string;
+  isPastAllowed?: boolean;
   getPresets: (now: number) => TimePreset[];
   onChange: (time: number | null) => void;
 }
@@ -22,6 +23,7 @@ export function DateTimeRow({
   value,
   emptyLabel,
   clearLabel,
+  isPastAllowed,
   getPresets,
   onChange,
   ...rowProps
@@ -48,6 +50,7 @@ export function DateTimeRow({
           title={rowProps.title}
           value={value}
           presets={getPresets(now)}
+          isPastAllowed={isPastAllowed}
           clearAction={
             clearLabel ? { label: clearLabel, onPress: () => confirmTime(null) } : undefined
           }

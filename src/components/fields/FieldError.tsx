@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorMessage, type ErrorCode } from '@/hooks/useErrorMessage';
 
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { ErrorAnchor } from './ErrorAnchor';
 
 export function FieldError({ code }: { code: ErrorCode | undefined }): ReactElement | null {
   const getErrorMessage = useErrorMessage();
   if (!code) return null;
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle" size={18} color="danger" />
+      <ErrorAnchor size={18} />
       <AppText variant="detail" color="danger" style={styles.message}>
         {getErrorMessage(code)}
       </AppText>

@@ -1,41 +1,35 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaskContext } from '@/domain/context';
-import { useContextAction } from '@/hooks/useContextAction';
+import type { ContextDraft } from '@/hooks/useContextDraft';
+import { useUiStore } from '@/state/AppContext';
 
 import { Button } from '../Button';
 import { TextField } from './TextField';
 
 interface NewContextFieldProps {
+  draft: ContextDraft;
   autoFocus?: boolean;
-  onCreated?: (context: TaskContext) => void;
+  onSaved?: () => void;
 }
 
-export function NewContextField({ autoFocus, onCreated }: NewContextFieldProps): ReactElement {
+export function NewContextField({ draft, autoFocus, onSaved }: NewContextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { error, clearError, runContextAction } = useContextAction();
-  const [name, setName] = useState('');
+  const runThrottled = useUiStore((state) => state.runThrottled);
 
   function addContext(): void {
-    runContextAction(
-      (actions) => actions.addContext(name),
-      (context) => {
-        setName('');
-        onCreated?.(context);
-      },
-    );
+    runThrottled(async () => {
+      const { status } = await draft.saveDraft();
+      if (status === 'saved') onSaved?.();
+    });
   }
 
   return (
     <TextField
       label={t('contexts.newContext')}
-      value={name}
-      onChangeText={(text) => {
-        setName(text);
-        clearError();
-      }}
-      error={error}
+      value={draft.name}
+      onChangeText={draft.changeName}
+      error={draft.error}
       autoFocus={autoFocus}
       returnKeyType="done"
       onSubmitEditing={addContext}

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import type { OptionInput } from '@/domain/taskInput';
 import { TASK_LIMITS, type TaskErrorCode } from '@/domain/validation';
@@ -27,6 +27,21 @@ export function OptionListField({ options, error, onChange }: OptionListFieldPro
   const { t } = useTranslation();
   const { createId } = useDependencies();
   const [focusedOptionId, setFocusedOptionId] = useState<string>();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+
+  function focusNextOption(index: number): void {
+    const nextInput = inputsRef.current[index + 1];
+    if (nextInput) nextInput.focus();
+    else Keyboard.dismiss();
+  }
+
+  function changeLabel(index: number, text: string): void {
+    if (text.endsWith('\n')) focusNextOption(index);
+    const label = text.replace(/\n$/, '');
+    onChange(
+      options.map((option, position) => (position === index ? { ...option, label } : option)),
+    );
+  }
 
   function addOption(): void {
     const id = createId();
@@ -54,15 +69,15 @@ export function OptionListField({ options, error, onChange }: OptionListFieldPro
               label={t('editor.option', { position: index + 1 })}
               variant="rowTitle"
               value={label}
-              onChangeText={(text) =>
-                onChange(
-                  options.map((option) => (option.id === id ? { ...option, label: text } : option)),
-                )
-              }
+              onChangeText={(text) => changeLabel(index, text)}
+              ref={(input) => {
+                inputsRef.current[index] = input;
+              }}
               autoFocus={id === focusedOptionId}
               multiline
-              returnKeyType="done"
-              submitBehavior="blurAndSubmit"
+              returnKeyType={index < options.length - 1 ? 'next' : 'done'}
+              submitBehavior="submit"
+              onSubmitEditing={() => focusNextOption(index)}
               style={styles.input}
             />
             {isDefault && (

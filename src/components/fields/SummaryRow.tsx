@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { TaskErrorCode } from '@/domain/validation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
+import { ErrorAnchor } from './ErrorAnchor';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Row';
 
@@ -28,9 +29,7 @@ export function SummaryRow({
   const getErrorMessage = useErrorMessage();
   return (
     <Row
-      leading={
-        <Icon name={error ? 'alert-circle' : icon} color={error ? 'danger' : 'textSecondary'} />
-      }
+      leading={error ? <ErrorAnchor /> : <Icon name={icon} color="textSecondary" />}
       title={title}
       value={summary}
       detail={error ? getErrorMessage(error) : warning}

@@ -2,7 +2,7 @@ import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDayKey, getWallClock, parseDayKey, setTimeOfDay } from '@/domain/time';
+import { getDayKey, getWallClock, hasPassed, parseDayKey, setTimeOfDay } from '@/domain/time';
 import type { TimePreset } from '@/domain/timePresets';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -14,15 +14,17 @@ import { ChipGroup } from '../ChipGroup';
 import { TimeRow } from '../fields/TimeRow';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from './Sheet';
+import { FieldError } from '../fields/FieldError';
 
 interface DateTimeSheetProps {
   title: string;
   /** The initial selection. Null selects the `tomorrow` preset. */
   value: number | null;
-  /** A tap on a preset confirms it immediately. */
+  /** A tap on a preset confirms it. Once the user has set a time, it only selects the day. */
   presets: TimePreset[];
   /** A chip before the presets that removes the value. */
   clearAction?: { label: string; onPress: () => void };
+  isPastAllowed?: boolean;
   /** Renders the consequences of the selected time above the confirm button. */
   renderPreview?: (time: number) => ReactNode;
   onConfirm: (time: number) => void;
@@ -35,6 +37,7 @@ export function DateTimeSheet({
   value,
   presets,
   clearAction,
+  isPastAllowed,
   renderPreview,
   onConfirm,
   onClose,
@@ -45,13 +48,20 @@ export function DateTimeSheet({
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const initialTime = value ?? presets.find(({ id }) => id === 'tomorrow')?.time ?? now;
   const [dayKey, setDayKey] = useState(getDayKey(initialTime));
-  const [timeOfDay, setSelectedTimeOfDay] = useState(getWallClock(initialTime).timeOfDay);
+  const [pickedTimeOfDay, setPickedTimeOfDay] = useState<string | null>(null);
+  const timeOfDay = pickedTimeOfDay ?? getWallClock(initialTime).timeOfDay;
   const time = setTimeOfDay(parseDayKey(dayKey), timeOfDay);
+  const isInvalid = !isPastAllowed && hasPassed(time, now);
 
   function selectDay(newDayKey: string): void {
     setDayKey(newDayKey);
     // On a short phone, the time and the confirm button start below the screen's edge.
     scrollRef.current?.scrollToEnd();
+  }
+
+  function selectPreset(preset: TimePreset): void {
+    if (pickedTimeOfDay === null) onConfirm(preset.time);
+    else selectDay(getDayKey(preset.time));
   }
 
   return (
@@ -63,7 +73,7 @@ export function DateTimeSheet({
             key={preset.id}
             role="button"
             label={t(`time.presets.${preset.id}`)}
-            onPress={() => onConfirm(preset.time)}
+            onPress={() => selectPreset(preset)}
           />
         ))}
       </ChipGroup>
@@ -74,11 +84,12 @@ export function DateTimeSheet({
           minDayKey={getDayKey(now)}
           onSelectDay={selectDay}
         />
-        <TimeRow label={t('time.timeLabel')} value={timeOfDay} onChange={setSelectedTimeOfDay} />
+        <TimeRow label={t('time.timeLabel')} value={timeOfDay} onChange={setPickedTimeOfDay} />
       </RowGroup>
-      {renderPreview?.(time)}
+      {isInvalid ? <FieldError code="timeInPast" /> : renderPreview?.(time)}
       <Button
         label={t('time.confirm', { dateTime: formatDateTime(time, now) })}
+        isDisabled={isInvalid}
         onPress={() => onConfirm(time)}
       />
     </Sheet>

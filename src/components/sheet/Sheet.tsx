@@ -5,7 +5,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ReduceMotion, SlideOutDown } from 'react-native-reanimated';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
@@ -16,6 +16,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 import { RegisterSheetContext } from './SheetHost';
 
 const BACKDROP_ENTERING = FadeIn.duration(durations.fade).reduceMotion(ReduceMotion.Never);
@@ -52,7 +53,7 @@ export function Sheet({ title, subtitle, scrollRef, onClose, children }: SheetPr
         aria-hidden
         style={StyleSheet.absoluteFill}
       >
-        <Pressable onPress={onClose} style={styles.backdrop} />
+        <Touchable feedback="fade" onPress={onClose} style={styles.backdrop} />
       </Animated.View>
       <Animated.View
         exiting={SHEET_EXITING}

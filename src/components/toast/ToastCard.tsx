@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { hideToast, type ToastContent } from '@/services/toast';
@@ -18,7 +18,7 @@ export function ToastCard({ kind, message, detail, action }: ToastContent): Reac
   const styles = useStyles();
   return (
     <Animated.View entering={ENTERING} style={styles.card}>
-      <Pressable role="alert" onPress={hideToast} style={styles.content}>
+      <Touchable feedback="fade" role="alert" onPress={hideToast} style={styles.content}>
         <Icon
           name={kind === 'error' ? 'alert-circle' : 'checkmark-circle'}
           size={22}
@@ -34,7 +34,7 @@ export function ToastCard({ kind, message, detail, action }: ToastContent): Reac
             </AppText>
           )}
         </View>
-      </Pressable>
+      </Touchable>
       {action && (
         <Touchable
           aria-label={action.label}

@@ -1,4 +1,4 @@
-import { buildTask, WEEKDAY_WINDOW } from '@test/builders';
+import { buildTask, NOW, WEEKDAY_WINDOW } from '@test/builders';
 import { setTimeZone } from '@test/timeZone';
 
 import { buildCalendarDays, listEventKinds, sumEstimates } from '../calendar';
@@ -9,7 +9,7 @@ const START_TIME = Date.parse('2027-03-01T00:00Z');
 const END_TIME = Date.parse('2027-04-01T00:00Z');
 
 function getEventKindsByDay(fields: Partial<Task>) {
-  const days = buildCalendarDays([buildTask(fields)], START_TIME, END_TIME);
+  const days = buildCalendarDays([buildTask(fields)], START_TIME, END_TIME, NOW);
   return Object.fromEntries([...days].map(([day, entries]) => [day, listEventKinds(entries)]));
 }
 
@@ -57,7 +57,7 @@ describe('the entries of a day', () => {
     }),
     buildTask({ title: 'C', availableFrom: START_TIME + HOUR_MS }),
   ];
-  const entries = buildCalendarDays(tasks, START_TIME, END_TIME).get('2027-03-01') ?? [];
+  const entries = buildCalendarDays(tasks, START_TIME, END_TIME, NOW).get('2027-03-01') ?? [];
 
   it('list each task once, in time order', () => {
     expect(entries).toMatchObject([

@@ -93,6 +93,7 @@ export function CalendarCard({
 const useStyles = createThemedStyles((colors) => ({
   card: getOutlinedSurface(colors, radius.card),
   todayButton: {
+    paddingLeft: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,

@@ -15,8 +15,8 @@ import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/i18n/taskDescriber';
 import { useDeviceStore } from '@/state/AppContext';
 
+import { AddTaskForDay } from './AddTaskForDay';
 import { CalendarCard } from './CalendarCard';
-import { EmptyDay } from './EmptyDay';
 import { useCalendarDays } from './useCalendarDays';
 
 const PERIODS: CalendarPeriod[] = ['month', 'week'];
@@ -42,6 +42,10 @@ export function CalendarScreen(): ReactElement {
       period === 'week' ? listWeekDayKeys(selectedDayKey, firstWeekday) : [selectedDayKey];
     return dayKeys.map((dayKey) => ({ id: dayKey, items: entriesByDay.get(dayKey) ?? [] }));
   }, [entriesByDay, firstWeekday, period, selectedDayKey]);
+
+  // An empty day has its own add row.
+  const hasAddRow =
+    period === 'month' && selectedDayKey >= getDayKey(now) && entriesByDay.has(selectedDayKey);
 
   function getDayTitle(dayKey: string, entries: CalendarEntry[]): string {
     const estimateMin = sumEstimates(entries);
@@ -75,7 +79,8 @@ export function CalendarScreen(): ReactElement {
         groups={days}
         getTitle={({ id, items }) => getDayTitle(id, items)}
         renderItem={renderEntry}
-        renderEmptyGroup={({ id }) => <EmptyDay dayKey={id} />}
+        footer={hasAddRow ? <AddTaskForDay dayKey={selectedDayKey} /> : null}
+        renderEmptyGroup={({ id }) => <AddTaskForDay dayKey={id} />}
         header={
           <CalendarCard
             period={period}

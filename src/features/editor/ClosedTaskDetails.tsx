@@ -13,10 +13,9 @@ import { hasPassed } from '@/domain/time';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
+import { useSavedMessage } from '@/hooks/useSavedMessage';
 import { useTaskAction } from '@/hooks/useTaskAction';
 import { useTaskDescriber } from '@/hooks/useTaskDescriber';
-
-import { useSavedMessage } from './useSavedMessage';
 
 /** The record and the actions of a finished or removed task. With a draft, the editor stays open. */
 export function ClosedTaskDetails({

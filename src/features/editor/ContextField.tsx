@@ -6,14 +6,16 @@ import { ChipGroup } from '@/components/ChipGroup';
 import { NewContextField } from '@/components/fields/NewContextField';
 import { IconButton } from '@/components/IconButton';
 import { Section } from '@/components/Section';
+import type { ContextDraft } from '@/hooks/useContextDraft';
 import { useTaskStore } from '@/state/AppContext';
 
 interface ContextFieldProps {
   value: string | null;
+  draft: ContextDraft;
   onChange: (contextId: string | null) => void;
 }
 
-export function ContextField({ value, onChange }: ContextFieldProps): ReactElement {
+export function ContextField({ value, draft, onChange }: ContextFieldProps): ReactElement {
   const { t } = useTranslation();
   const contexts = useTaskStore((state) => state.contexts);
   const [isAdding, setIsAdding] = useState(false);
@@ -38,18 +40,13 @@ export function ContextField({ value, onChange }: ContextFieldProps): ReactEleme
         <IconButton
           icon={isAdding ? 'close' : 'add'}
           label={t(isAdding ? 'common.cancel' : 'contexts.addContext')}
-          onPress={() => setIsAdding(!isAdding)}
-        />
-      </ChipGroup>
-      {isAdding && (
-        <NewContextField
-          autoFocus
-          onCreated={({ id }) => {
-            setIsAdding(false);
-            onChange(id);
+          onPress={() => {
+            draft.changeName('');
+            setIsAdding(!isAdding);
           }}
         />
-      )}
+      </ChipGroup>
+      {isAdding && <NewContextField draft={draft} autoFocus onSaved={() => setIsAdding(false)} />}
     </Section>
   );
 }

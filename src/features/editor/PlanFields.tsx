@@ -8,17 +8,24 @@ import { TypeDetailFields, type TaskFieldProps } from '@/components/fields/TypeD
 import { TypePicker } from '@/components/fields/TypePicker';
 import { isOversizedFrog } from '@/domain/frog';
 import type { Task } from '@/domain/task';
+import type { ContextDraft } from '@/hooks/useContextDraft';
 
 import { ContextField } from './ContextField';
 import { ScheduleFields } from './ScheduleFields';
 
 const ESTIMATE_PRESETS_MIN = [5, 10, 30, 60];
 
+interface PlanFieldsProps extends TaskFieldProps {
+  original: Task | null;
+  contextDraft: ContextDraft;
+}
+
 export function PlanFields({
   form,
   errors,
   original,
-}: TaskFieldProps & { original: Task | null }): ReactElement {
+  contextDraft,
+}: PlanFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { input, updateInput } = form;
   return (
@@ -45,7 +52,11 @@ export function PlanFields({
           }}
         />
       )}
-      <ContextField value={input.contextId} onChange={(contextId) => updateInput({ contextId })} />
+      <ContextField
+        draft={contextDraft}
+        value={input.contextId}
+        onChange={(contextId) => updateInput({ contextId })}
+      />
     </>
   );
 }

@@ -17,6 +17,12 @@ export function ScheduleFields({ form, errors }: TaskFieldProps): ReactElement {
   const requestPermission = useDeviceStore((state) => state.requestNotificationPermission);
   const { input, updateInput } = form;
 
+  function getReminderWarning(): string | undefined {
+    if (isPermissionDenied) return t('settings.notificationsOff.title');
+    const isAfterDeadline = (input.reminderAt ?? -Infinity) > (input.deadline ?? Infinity);
+    return isAfterDeadline ? t('task.afterDeadline') : undefined;
+  }
+
   function changeReminder(reminderAt: number | null): void {
     updateInput({ reminderAt });
     // The system prompts only a user who skipped the question during onboarding.
@@ -32,6 +38,7 @@ export function ScheduleFields({ form, errors }: TaskFieldProps): ReactElement {
           value={input.availableFrom}
           emptyLabel={t('editor.now')}
           clearLabel={t('editor.now')}
+          isPastAllowed
           getPresets={getStartPresets}
           onChange={(availableFrom) => updateInput({ availableFrom })}
         />
@@ -41,7 +48,7 @@ export function ScheduleFields({ form, errors }: TaskFieldProps): ReactElement {
           title={t('editor.reminder')}
           value={input.reminderAt}
           error={errors.reminderAt}
-          warning={isPermissionDenied ? t('settings.notificationsOff.title') : undefined}
+          warning={getReminderWarning()}
           clearLabel={t('editor.noReminder')}
           getPresets={getStartPresets}
           onChange={changeReminder}

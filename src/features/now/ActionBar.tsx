@@ -45,6 +45,7 @@ export function ActionBar({ task, onDelay, onDecide, onDone }: ActionBarProps): 
       />
       {task.type === 'orange' ? (
         <Button
+          key="decide"
           icon="git-branch-outline"
           label={t('now.decide.action')}
           onPress={onDecide}

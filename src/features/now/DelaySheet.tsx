@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { FieldError } from '@/components/fields/FieldError';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
@@ -10,15 +9,13 @@ import { RowGroup } from '@/components/RowGroup';
 import { DateTimeSheet } from '@/components/sheet/DateTimeSheet';
 import { Sheet } from '@/components/sheet/Sheet';
 import { getNextAvailableTime } from '@/domain/availability';
-import { isInRepair, type Task } from '@/domain/task';
+import type { Task } from '@/domain/task';
 import { REPAIR_DELAY_COUNT } from '@/domain/taskActions';
 import { hasPassed } from '@/domain/time';
 import { getStartPresets, type TimePresetId } from '@/domain/timePresets';
-import { validateDelay } from '@/domain/validation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useTaskAction } from '@/hooks/useTaskAction';
-import { joinDetails } from '@/i18n/taskDescriber';
 
 import { FrogOffer } from './FrogOffer';
 
@@ -35,35 +32,39 @@ export function DelaySheet({ task, onClose }: { task: Task; onClose: () => void 
   const runTaskAction = useTaskAction();
   const [isPickingTime, setIsPickingTime] = useState(false);
   const presets = getStartPresets(now);
+  // After this delay the task waits in the Repair Shop, so it has no return time.
+  const isLastDelay = task.delayCount + 1 >= REPAIR_DELAY_COUNT;
+  const repairWarning = <Banner tone="plain" icon="build" message={t('now.delay.thirdDelay')} />;
 
-  function describeReturn(delayedUntil: number): string {
+  function returnsAfterDeadline(delayedUntil: number): boolean {
+    return hasPassed(task.deadline, getNextAvailableTime(task, delayedUntil));
+  }
+
+  function describeOutcome(delayedUntil: number): string {
+    if (isLastDelay) return t('now.delay.movedToRepair');
+    if (returnsAfterDeadline(delayedUntil)) {
+      const when = formatDateTimePhrase(task.deadline ?? now, now);
+      return t(task.type === 'orange' ? 'now.delay.willDefault' : 'now.delay.willExpire', { when });
+    }
     return t('task.returns', {
       when: formatDateTimePhrase(getNextAvailableTime(task, delayedUntil), now),
     });
   }
 
-  function getDeadlineWarning(delayedUntil: number): string | undefined {
-    const isAfterDeadline = hasPassed(task.deadline, getNextAvailableTime(task, delayedUntil));
-    return isAfterDeadline ? t('now.delay.afterDeadline') : undefined;
-  }
-
   function delayUntil(time: number): void {
     runTaskAction((actions) => actions.delayTask(task.id, time), {
-      getMessage: (savedTask) =>
-        isInRepair(savedTask) ? t('now.delay.movedToRepair') : describeReturn(time),
+      getMessage: () => describeOutcome(time),
       onSaved: onClose,
     });
   }
 
   function renderPreview(time: number): ReactElement {
-    const error = validateDelay(time, now).delayedUntil;
-    if (error) return <FieldError code={error} />;
-    const warning = getDeadlineWarning(time);
+    if (isLastDelay) return repairWarning;
     return (
       <Banner
-        tone={warning ? 'orange' : 'brand'}
+        tone={returnsAfterDeadline(time) ? 'orange' : 'brand'}
         icon="arrow-undo"
-        message={joinDetails(describeReturn(time), warning)}
+        message={describeOutcome(time)}
       />
     );
   }
@@ -83,14 +84,17 @@ export function DelaySheet({ task, onClose }: { task: Task; onClose: () => void 
   return (
     <Sheet title={t('now.delay.title')} subtitle={task.title} onClose={onClose}>
       <FrogOffer task={task} onAccept={onClose} />
+      {isLastDelay && repairWarning}
       <RowGroup>
         {presets.map(({ id, time }) => (
           <Row
             key={id}
             leading={<IconTile icon={PRESET_ICONS[id] ?? 'calendar'} tone="brand" />}
             title={t(`time.presets.${id}`)}
-            value={formatShortDateTime(getNextAvailableTime(task, time), now)}
-            detail={getDeadlineWarning(time)}
+            value={
+              isLastDelay ? undefined : formatShortDateTime(getNextAvailableTime(task, time), now)
+            }
+            detail={returnsAfterDeadline(time) ? t('task.afterDeadline') : undefined}
             detailColor="orange"
             trailing={null}
             onPress={() => delayUntil(time)}
@@ -102,9 +106,6 @@ export function DelaySheet({ task, onClose }: { task: Task; onClose: () => void 
           onPress={() => setIsPickingTime(true)}
         />
       </RowGroup>
-      {task.delayCount + 1 >= REPAIR_DELAY_COUNT && (
-        <Banner tone="plain" icon="build" message={t('now.delay.thirdDelay')} />
-      )}
     </Sheet>
   );
 }

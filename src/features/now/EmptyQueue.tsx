@@ -47,7 +47,11 @@ export function EmptyQueue(): ReactElement {
     }
 
     const repairCount = openTasks.filter(isInRepair).length;
-    if (repairCount === 0) return { message: t('now.empty.noTasks') };
+    if (repairCount === 0) {
+      return {
+        message: t(openTasks.length === 0 ? 'now.empty.noTasks' : 'now.empty.noneReturning'),
+      };
+    }
     return {
       message: t('now.empty.inRepair', { count: repairCount }),
       action: { label: t('now.empty.openRepair'), onPress: () => router.navigate('/repair') },

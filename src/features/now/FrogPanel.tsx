@@ -7,6 +7,8 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { getFrogTimerEndTime } from '@/domain/frog';
 import type { Task } from '@/domain/task';
+import { HOUR_MS } from '@/domain/time';
+import { useNow } from '@/hooks/useNow';
 import { useTaskAction } from '@/hooks/useTaskAction';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -14,9 +16,12 @@ import { cardPanelStyles } from './CardPanel';
 import { FrogTimer } from './FrogTimer';
 import { useStartFrogTimer } from './useStartFrogTimer';
 
+const FINISHED_STATE_DURATION_MS = HOUR_MS;
+
 export function FrogPanel({ task, onMoveOn }: { task: Task; onMoveOn: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const now = useNow();
   const runTaskAction = useTaskAction();
   const startTimer = useStartFrogTimer(task.id);
   const [wasStopped, setWasStopped] = useState(false);
@@ -26,7 +31,7 @@ export function FrogPanel({ task, onMoveOn }: { task: Task; onMoveOn: () => void
     runTaskAction((actions) => actions.stopFrogTimer(task.id), { onSaved });
   }
 
-  if (endTime !== null) {
+  if (endTime !== null && now < endTime + FINISHED_STATE_DURATION_MS) {
     return (
       <FrogTimer
         endTime={endTime}

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     marginRight: -spacing.sm,
   },
-  choice: { flexGrow: 1 },
+  choice: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -51,12 +51,16 @@ function buildReasonPhrase(t: TFunction, task: Task, now: number, isFirst: boole
   );
 
   const duration = t('time.days', { count: getAgeInDays(task, now) });
-  const main = isFirst
-    ? t(`now.reason.first.${mainKey}`, { duration })
-    : capitalizeFirstLetter(t(`now.reason.term.${mainKey}`, { duration }));
+  const list = [mainKey, secondKey]
+    .flatMap((key) => (key ? t(`now.reason.term.${key}`, { duration }) : []))
+    .join(', ');
+  if (!isFirst) return capitalizeFirstLetter(list);
+
+  const main = t(`now.reason.first.${mainKey}`, { duration });
   if (!secondKey) return main;
-  const second = t(`now.reason.term.${secondKey}`, { duration });
-  return t(isFirst ? 'now.reason.firstPair' : 'now.reason.pair', { main, second });
+  return terms[0] === 'urgency' && secondKey === 'frog'
+    ? t('now.reason.firstWithFrog', { main })
+    : t('now.reason.firstList', { list });
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -41,7 +41,7 @@ export function TaskSummary({
       accessibilityHint={t('now.editHint')}
       feedback="fade"
       onPress={() => openTaskEditor(task.id)}
-      style={styles.grow}
+      style={[styles.grow, !hasScene && styles.textFirst]}
     >
       <View
         onLayout={({ nativeEvent }) => setHasScene(nativeEvent.layout.height >= MIN_SCENE_HEIGHT)}
@@ -94,6 +94,7 @@ export function TaskSummary({
 
 const useStyles = createThemedStyles((colors) => ({
   grow: { flexGrow: 1 },
+  textFirst: { flexDirection: 'column-reverse' },
   typeLabel: {
     alignSelf: 'flex-start',
     marginLeft: 14,

@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { getComparisonKey } from '@/domain/text';
 import { useContextAction } from '@/hooks/useContextAction';
+import { useContextDraft } from '@/hooks/useContextDraft';
 import { useTaskStore } from '@/state/AppContext';
 
 import { StepHeading } from './StepHeading';
@@ -18,6 +19,7 @@ import { StepHeading } from './StepHeading';
 export function ContextsStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const { error, runContextAction } = useContextAction();
+  const draft = useContextDraft();
   const contexts = useTaskStore((state) => state.contexts);
   const openTasks = useTaskStore((state) => state.openTasks);
   const suggestedNames = Object.values(
@@ -29,6 +31,10 @@ export function ContextsStep({ onDone }: { onDone: () => void }): ReactElement {
       name,
     ]),
   );
+
+  async function finishStep(): Promise<void> {
+    if (!draft.isDirty || (await draft.saveDraft()).status === 'saved') onDone();
+  }
 
   function renderChip(name: string): ReactElement {
     const context = contexts.find((candidate) => candidate.name === name);
@@ -53,7 +59,7 @@ export function ContextsStep({ onDone }: { onDone: () => void }): ReactElement {
   }
 
   return (
-    <Screen footer={<Button label={t('common.continue')} onPress={onDone} />}>
+    <Screen footer={<Button label={t('common.continue')} onPress={() => void finishStep()} />}>
       <StepHeading
         title={t('onboarding.contexts.title')}
         message={t('onboarding.contexts.message')}
@@ -61,7 +67,7 @@ export function ContextsStep({ onDone }: { onDone: () => void }): ReactElement {
       <SceneCard character="bag" tone="elephant">
         <ChipGroup>{[...namesByKey.values()].map(renderChip)}</ChipGroup>
         <FieldError code={error} />
-        <NewContextField />
+        <NewContextField draft={draft} />
       </SceneCard>
     </Screen>
   );

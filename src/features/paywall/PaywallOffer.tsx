@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Scene } from '@/components/art/Scene';
+import { MIN_LANDSCAPE_HEIGHT, Scene } from '@/components/art/Scene';
 import { Button } from '@/components/Button';
 import { CheckList } from '@/components/CheckList';
 import { CloseButton } from '@/components/CloseButton';
 import { LegalLinks } from '@/components/LegalLinks';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { useDependencies } from '@/state/AppContext';
@@ -16,14 +17,18 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { StoreSection } from './StoreSection';
 
-const MIN_SCENE_HEIGHT = 110;
-
 export function PaywallOffer(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useScreenInsets();
   const { billing } = useDependencies();
   const { isRestoring, restorePurchases } = useRestorePurchases();
+
+  // On a short phone the list comes last, so that the renewal terms are visible with the button.
+  const isCompact = useIsCompactLayout();
+  const benefitList = (
+    <CheckList items={Object.values(t('paywall.benefits', { returnObjects: true }))} />
+  );
 
   useEffect(() => billing.logEvent('paywall_shown'), [billing]);
 
@@ -36,13 +41,13 @@ export function PaywallOffer(): ReactElement {
         <Scene
           character="frogHappy"
           tone="frog"
-          style={[styles.scene, { minHeight: insets.top + MIN_SCENE_HEIGHT }]}
+          style={[styles.scene, { minHeight: Math.max(MIN_LANDSCAPE_HEIGHT, 2 * insets.top) }]}
         />
         <View style={styles.pitch}>
-          <AppText variant="screenTitle" role="heading" isCentered>
+          <AppText variant={isCompact ? 'sheetTitle' : 'screenTitle'} role="heading" isCentered>
             {t('paywall.title')}
           </AppText>
-          <CheckList items={Object.values(t('paywall.benefits', { returnObjects: true }))} />
+          {!isCompact && benefitList}
         </View>
         <View style={styles.store}>
           <StoreSection />
@@ -56,6 +61,7 @@ export function PaywallOffer(): ReactElement {
             onPress={restorePurchases}
           />
         </LegalLinks>
+        {isCompact && <View style={styles.pitch}>{benefitList}</View>}
       </ScrollView>
       <View style={[styles.closeButton, { top: insets.top }]}>
         <CloseButton />

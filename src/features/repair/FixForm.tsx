@@ -12,6 +12,7 @@ import type { Task } from '@/domain/task';
 import { getFirstError } from '@/domain/validation';
 import { useDraftGuard } from '@/hooks/useDraftGuard';
 import { useNow } from '@/hooks/useNow';
+import { useSavedMessage } from '@/hooks/useSavedMessage';
 import { useTaskAction } from '@/hooks/useTaskAction';
 import { useTaskForm } from '@/hooks/useTaskForm';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -24,10 +25,11 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
   const { t } = useTranslation();
   const now = useNow();
   const runTaskAction = useTaskAction();
+  const getSavedMessage = useSavedMessage();
   // The form keeps the version that it opened with, so that it does not change while it closes.
   const [original] = useState(task);
   const [baseInput] = useState(() => getRepairFixInput(task, kind, now));
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const form = useTaskForm(baseInput);
   const guard = useDraftGuard(form.isDirty);
   const fix = { kind, input: form.input };
@@ -37,9 +39,9 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
 
   function applyFix(): void {
     Keyboard.dismiss();
-    setHasSubmitted(true);
+    setSubmitCount(submitCount + 1);
     runTaskAction((actions) => actions.repairTask(task.id, fix), {
-      getMessage: () => t('repair.applied'),
+      getMessage: (savedTask) => getSavedMessage(t('repair.applied'), savedTask),
       onSaved: () => {
         playSuccessHaptic();
         guard.leaveScreen();
@@ -49,6 +51,7 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
 
   return (
     <Screen
+      submitCount={submitCount}
       header={<ModalHeader title={t(`repair.fixes.${kind}`)} />}
       footer={
         <>
@@ -57,8 +60,13 @@ export function FixForm({ task, kind }: { task: Task; kind: RepairFixKind }): Re
         </>
       }
     >
-      <FixHeading kind={kind} title={task.title} />
-      <FixFields kind={kind} original={original} form={form} errors={hasSubmitted ? errors : {}} />
+      <FixHeading kind={kind} title={task.title} type={form.input.type} />
+      <FixFields
+        kind={kind}
+        original={original}
+        form={form}
+        errors={submitCount > 0 ? errors : {}}
+      />
 
       <DiscardSheet guard={guard} />
     </Screen>

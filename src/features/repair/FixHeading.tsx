@@ -6,21 +6,35 @@ import { AppText } from '@/components/AppText';
 import { CharacterCard } from '@/components/CharacterCard';
 import { SceneCard } from '@/components/SceneCard';
 import type { RepairFixKind } from '@/domain/repair';
+import type { TaskType } from '@/domain/task';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
-import { FIX_APPEARANCE } from './fixAppearance';
+/** A fix with a longer form gets a lower scene. */
+const SCENE_HEIGHTS: Record<RepairFixKind, number> = {
+  deadline: 112,
+  type: 112,
+  bites: 170,
+  estimate: 200,
+};
 
-export function FixHeading({ kind, title }: { kind: RepairFixKind; title: string }): ReactElement {
+interface FixHeadingProps {
+  kind: RepairFixKind;
+  title: string;
+  /** The type that the task has after the fix. */
+  type: TaskType;
+}
+
+export function FixHeading({ kind, title, type }: FixHeadingProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const { character, tone } = FIX_APPEARANCE[kind];
+
   const prompt = t(`repair.prompts.${kind}`);
   if (isCompact) {
-    return <CharacterCard character={character} tone={tone} title={title} message={prompt} />;
+    return <CharacterCard character={type} tone={type} title={title} message={prompt} />;
   }
 
   return (
-    <SceneCard character={character} tone={tone} sceneHeight={kind === 'deadline' ? 120 : 170}>
+    <SceneCard character={type} tone={type} sceneHeight={SCENE_HEIGHTS[kind]}>
       <View>
         <AppText variant="sheetTitle">{title}</AppText>
         <AppText color="textSecondary">{prompt}</AppText>

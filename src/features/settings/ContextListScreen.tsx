@@ -6,6 +6,9 @@ import { NewContextField } from '@/components/fields/NewContextField';
 import { ModalHeader } from '@/components/ModalHeader';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
+import { DiscardSheet } from '@/components/sheet/DiscardSheet';
+import { useContextDraft } from '@/hooks/useContextDraft';
+import { useDraftGuard } from '@/hooks/useDraftGuard';
 import { useTaskStore } from '@/state/AppContext';
 
 import { ContextRow } from './ContextRow';
@@ -13,6 +16,8 @@ import { ContextRow } from './ContextRow';
 export function ContextListScreen(): ReactElement {
   const { t } = useTranslation();
   const contexts = useTaskStore((state) => state.contexts);
+  const draft = useContextDraft();
+  const guard = useDraftGuard(draft.isDirty);
 
   return (
     <Screen header={<ModalHeader title={t('contexts.title')} />}>
@@ -22,7 +27,7 @@ export function ContextListScreen(): ReactElement {
         title={t('contexts.introTitle')}
         message={t('contexts.introMessage')}
       />
-      <NewContextField />
+      <NewContextField draft={draft} />
       {contexts.length > 0 && (
         <RowGroup>
           {contexts.map((context) => (
@@ -30,6 +35,7 @@ export function ContextListScreen(): ReactElement {
           ))}
         </RowGroup>
       )}
+      <DiscardSheet guard={guard} />
     </Screen>
   );
 }

@@ -112,11 +112,13 @@ describe('formatCountdown', () => {
     ['en', 59 * MINUTE_MS, '59 min'],
     ['en', 59 * MINUTE_MS + 1, '1 h'],
     ['en', 24 * HOUR_MS, '24 h'],
-    ['en', DAY_MS + 1, '1 day'],
+    ['en', 90 * MINUTE_MS, '1 h 30 min'],
+    ['en', 48 * HOUR_MS - MINUTE_MS, '47 h'],
+    ['en', 48 * HOUR_MS, '2 days'],
     ['en', 5 * DAY_MS - MINUTE_MS, '5 days'],
-    ['es', DAY_MS + 1, '1 día'],
+
     ['es', 5 * DAY_MS, '5 días'],
-    ['de', DAY_MS + 1, '1 Tag'],
+
     ['de', 5 * DAY_MS, '5 Tagen'],
   ] as const)('in language %s formats %i ms as %p', (language, duration, expectedText) => {
     expect(buildFormatter(language).formatCountdown(duration)).toBe(expectedText);

@@ -74,7 +74,7 @@ describe('delayTask', () => {
 
     expect(await actions.delayTask('Task', NOW)).toEqual({
       status: 'invalid',
-      errors: { delayedUntil: 'delayInPast' },
+      errors: { delayedUntil: 'timeInPast' },
     });
   });
 });

@@ -9,7 +9,7 @@ import {
   endDelay,
   removeTask,
 } from '@/domain/taskActions';
-import { editTask, reopenTask } from '@/domain/taskEditing';
+import { editTask, reopenTask, validateTaskEdit } from '@/domain/taskEditing';
 import { createTask, type TaskInput } from '@/domain/taskInput';
 import { getFirstError, validateDelay, validateTaskInput } from '@/domain/validation';
 
@@ -73,7 +73,7 @@ export function createUserActions(
     editTask: (original, input) =>
       changeTask(original.id, {
         isApplicable: (task) => task.status === original.status,
-        validate: (task, now) => validateTaskInput(input, { now, original: task }),
+        validate: (task, now) => validateTaskEdit(task, input, now),
         apply: (task, now) => editTask(task, input, now),
       }),
     completeTask: (taskId) => changeTask(taskId, { apply: completeTask }),

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import { buildTask, NOW } from '@test/builders';
+import { buildTask, NOW, WEEKDAY_WINDOW } from '@test/builders';
 import { pressButton, pressTab } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/timeZone';
@@ -21,6 +21,14 @@ it('marks a deadline on its local day', async () => {
 
   expect(screen.getByRole('button', { name: /Deadline$/ })).toHaveAccessibleName(
     'Friday 19 March, Deadline',
+  );
+});
+
+it('marks the next opening of a closed window', async () => {
+  await openCalendar({ now: NOW + DAY_MS, tasks: [buildTask(WEEKDAY_WINDOW)] });
+
+  expect(screen.getByRole('button', { name: /Available$/ })).toHaveAccessibleName(
+    'Monday 11 January, Available',
   );
 });
 

@@ -75,6 +75,26 @@ describe('an open task', () => {
     expect(await app.storage.loadTask('Task')).toBeNull();
   });
 
+  it('rejects changed options once the Orange has defaulted', async () => {
+    const app = await openEditor(buildOrange({ deadline: NOW + MINUTE_MS }));
+    await enterText('Option 2', 'Cancel');
+    await app.waitInForeground(MINUTE_MS);
+
+    await pressButton('Save');
+
+    expect(getToast()).toHaveTextContent(/Reopen it to save these changes/);
+  });
+
+  it('is no longer stalled after its start moves to the future', async () => {
+    const app = await openEditor(buildTask(), NOW + 14 * DAY_MS);
+    await pressButton(/^Available from/);
+    await pressButton('Next week');
+
+    await pressButton('Save');
+
+    expect(await app.storage.loadTask('Task')).toMatchObject({ repairReason: 'none' });
+  });
+
   it('keeps the draft when the Orange defaults meanwhile', async () => {
     const app = await openEditor(buildOrange({ deadline: NOW + MINUTE_MS }));
     await enterText('Notes', 'Typed before the deadline');

@@ -119,6 +119,26 @@ describe('fields', () => {
     expect(await app.storage.loadContexts()).toMatchObject([{ id: contextId, name: 'Garden' }]);
   });
 
+  it('creates a context that was typed but not added before Save', async () => {
+    const app = await startDraft();
+    await pressButton('Add a context');
+    await enterText('New context', 'Garden');
+
+    const { contextId } = await saveAndLoadTask(app);
+
+    expect(await app.storage.loadContexts()).toMatchObject([{ id: contextId, name: 'Garden' }]);
+  });
+
+  it('keeps a picked time when a preset then selects the day', async () => {
+    await startDraft();
+    await pressButton(/^Reminder/);
+    await enterText('Time', '15:30');
+
+    await pressButton('Next week');
+
+    expect(screen.getByRole('button', { name: 'Set to Mon 15:30' })).toBeOnTheScreen();
+  });
+
   it('offers Elephant for a Frog over 30 minutes', async () => {
     await startDraft();
     await pressRadio('Frog');

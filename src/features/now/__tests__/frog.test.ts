@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { buildTask } from '@test/builders';
 import { getCardTitle, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -52,6 +52,14 @@ describe('the timer', () => {
     await app.waitInBackground(2 * MINUTE_MS);
 
     expect(app.notifier.delivered).toMatchObject([{ id: 'frogTimer:Frog task' }]);
+  });
+
+  it('offers a new start long after it has ended', async () => {
+    const app = await renderRunningTimer();
+
+    await app.waitInBackground(2 * HOUR_MS);
+
+    expect(screen.getByRole('button', { name: 'Give it just 2 minutes' })).toBeOnTheScreen();
   });
 
   it('restarts on "Keep going"', async () => {

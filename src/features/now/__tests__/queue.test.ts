@@ -87,6 +87,7 @@ describe('returning to the top card', () => {
 describe('the reason phrase', () => {
   it.each([
     [{}, 'First in line, and nothing is urgent'],
+    [{ type: 'frog', reminderAt: NOW }, 'First in line: its reminder went off, a Frog'],
     [{ type: 'frog' }, 'First because it’s a Frog'],
     [
       { type: 'frog', deadline: NOW + HOUR_MS, reminderAt: NOW },

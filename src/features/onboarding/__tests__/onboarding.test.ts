@@ -34,7 +34,7 @@ it('creates suggested and typed contexts', async () => {
 
   await pressControl('checkbox', 'Office');
   await enterText('New context', 'Garden');
-  await pressButton('Add');
+  await pressButton('Continue');
 
   expect(await app.storage.loadContexts()).toMatchObject([{ name: 'Office' }, { name: 'Garden' }]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { buildElephant, buildOrange, buildTask, NOW, WEEKDAY_WINDOW } from '@test/builders';
 import { enterText, pressButton, pressRadio, pressTab } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -156,12 +156,13 @@ describe('an invalid fix', () => {
   it.each([
     [
       'Pick a deadline in the future',
-      async () => {
+      async (app) => {
         await chooseFix('New deadline');
         await pressRadio('Pick a time');
         await pressButton('Friday 8 January');
-        await enterText('Time', '09:00');
+        await enterText('Time', '10:01');
         await pressButton(/^Set to/);
+        await app.waitInForeground(MINUTE_MS);
       },
     ],
     ['Add at least one bite', () => chooseFix('Break into bites')],
@@ -184,7 +185,7 @@ describe('an invalid fix', () => {
   ])('shows "%s" at the field and in a toast, and changes nothing', async (message, fillForm) => {
     const app = await openRepairShop(buildTask({ ...STALLED, estimateMin: 30 }));
     const flaggedTask = await app.storage.loadTask('Task');
-    await fillForm();
+    await fillForm(app);
 
     await confirmFix();
 

@@ -18,6 +18,8 @@ export const errors: Translations['errors'] = {
   codes: {
     failed: 'Das wurde nicht gesichert, und nichts hat sich geändert. Versuch es erneut.',
     outdated: 'Die Aufgabe hat sich inzwischen geändert. Schau noch einmal hin.',
+    taskClosed:
+      'Die Aufgabe ist inzwischen abgeschlossen. Öffne sie wieder, um die Änderungen zu sichern.',
     titleRequired: 'Gib der Aufgabe einen Titel',
     titleTooLong: 'Der Titel darf bis zu {{task.titleLength}} Zeichen haben',
     notesTooLong: 'Die Notizen dürfen bis zu {{task.notesLength, number}} Zeichen haben',
@@ -36,7 +38,7 @@ export const errors: Translations['errors'] = {
     deadlineInPast: 'Wähle eine Frist in der Zukunft',
     deadlineBeforeStart: 'Die Frist darf nicht vor dem Start der Aufgabe liegen',
     reminderInPast: 'Wähle eine Erinnerung in der Zukunft',
-    delayInPast: 'Wähle eine Zeit in der Zukunft',
+    timeInPast: 'Wähle eine Zeit in der Zukunft',
     windowDaysRequired: 'Wähle mindestens einen Tag',
     windowEndNotAfterStart: 'Das Ende muss nach dem Anfang liegen',
     estimateRequired: 'Wähle eine Dauer',

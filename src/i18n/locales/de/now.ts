@@ -23,6 +23,7 @@ export const now: Translations['now'] = {
   empty: {
     title: 'Gerade braucht dich nichts',
     noTasks: 'Trag ein, was dich beschäftigt. Onehop wählt die Reihenfolge.',
+    noneReturning: 'Deine offenen Aufgaben warten in der Tasche.',
     nextTask: 'Deine nächste Aufgabe ist {{when}} bereit.',
     otherContext_one: '{{count}} Aufgabe ist in einem anderen Kontext bereit.',
     otherContext_other: '{{count}} Aufgaben sind in anderen Kontexten bereit.',
@@ -58,8 +59,8 @@ export const now: Translations['now'] = {
       age: 'wartet seit {{duration}}',
       none: 'bereit, wenn du es bist',
     },
-    firstPair: '{{main}} und {{second}}',
-    pair: '{{main}}, {{second}}',
+    firstWithFrog: '{{main}} und ein Frosch',
+    firstList: 'Zuerst dran: {{list}}',
   },
   score: {
     title: 'Warum diese?',
@@ -77,7 +78,8 @@ export const now: Translations['now'] = {
   delay: {
     action: 'Später',
     title: 'Wann passt es besser?',
-    afterDeadline: 'Nach der Frist',
+    willExpire: 'Geht {{when}} in die Werkstatt',
+    willDefault: 'Die Vorgabe gilt {{when}}',
     thirdDelay:
       'Beim dritten Verschieben geht die Aufgabe für einen besseren Plan in die Werkstatt.',
     movedToRepair: 'Jetzt in der Werkstatt',

@@ -6,6 +6,7 @@ export const task: Translations['task'] = {
   delayed: 'Verschoben bis {{dateTime}}',
   otherContext: 'Wartet auf {{name}}',
   returns: 'Wieder da {{when}}',
+  afterDeadline: 'Nach der Frist',
   expired: 'Frist endete {{when}}',
   delayedTimes: '{{count}}-mal verschoben',
   stalled: 'Liegt seit {{count}} Tagen',

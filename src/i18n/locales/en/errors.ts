@@ -12,6 +12,7 @@ export const errors = {
   codes: {
     failed: 'That didn’t save, and nothing changed. Please try again.',
     outdated: 'That task changed in the meantime. Have another look.',
+    taskClosed: 'This task is finished now. Reopen it to save these changes.',
     titleRequired: 'Give the task a title',
     titleTooLong: 'Keep the title to {{task.titleLength}} characters',
     notesTooLong: 'Keep the notes to {{task.notesLength, number}} characters',
@@ -30,7 +31,7 @@ export const errors = {
     deadlineInPast: 'Pick a deadline in the future',
     deadlineBeforeStart: 'The deadline can’t be before the task is available',
     reminderInPast: 'Pick a reminder time in the future',
-    delayInPast: 'Pick a time in the future',
+    timeInPast: 'Pick a time in the future',
     windowDaysRequired: 'Pick at least one day',
     windowEndNotAfterStart: 'The end must be later than the start',
     estimateRequired: 'Pick an estimate',

@@ -21,6 +21,7 @@ export const now = {
   empty: {
     title: 'Nothing needs you now',
     noTasks: 'Add what’s on your mind. Onehop picks the order.',
+    noneReturning: 'Your open tasks are waiting in the Bag.',
     nextTask: 'Your next task is ready {{when}}.',
     otherContext_one: '{{count}} task is ready in another context.',
     otherContext_other: '{{count}} tasks are ready in other contexts.',
@@ -53,8 +54,8 @@ export const now = {
       age: 'waiting {{duration}}',
       none: 'ready when you are',
     },
-    firstPair: '{{main}}, and {{second}}',
-    pair: '{{main}}, {{second}}',
+    firstWithFrog: '{{main}}, and a Frog',
+    firstList: 'First in line: {{list}}',
   },
   score: {
     title: 'Why this one?',
@@ -72,7 +73,8 @@ export const now = {
   delay: {
     action: 'Delay',
     title: 'Bring it back when?',
-    afterDeadline: 'After its deadline',
+    willExpire: 'Goes to the Repair Shop {{when}}',
+    willDefault: 'Its default applies {{when}}',
     thirdDelay: 'This is its third delay, so it goes to the Repair Shop for a better plan.',
     movedToRepair: 'Moved to the Repair Shop',
   },

@@ -36,7 +36,7 @@ export const repair = {
     type: 'Give it a different kind of nudge.',
     estimate: 'How long would “good enough” take?',
   },
-  currentValue: 'Now: {{value}}',
+  currentValue: 'Currently {{value}}',
   noDeadlineYet: 'No deadline yet',
   noEstimateYet: 'No estimate yet',
   bitesDetail: 'One small step at a time',

@@ -4,6 +4,7 @@ export const task = {
   delayed: 'Delayed until {{dateTime}}',
   otherContext: 'Waiting for {{name}}',
   returns: 'Back {{when}}',
+  afterDeadline: 'After its deadline',
   expired: 'Expired {{when}}',
   delayedTimes: 'Delayed {{count}} times',
   stalled: 'Stalled for {{count}} days',

@@ -17,6 +17,7 @@ export const errors: Translations['errors'] = {
   codes: {
     failed: 'No se ha guardado y nada ha cambiado. Inténtalo de nuevo.',
     outdated: 'La tarea ha cambiado mientras tanto. Échale otro vistazo.',
+    taskClosed: 'Esta tarea ya está cerrada. Reábrela para guardar los cambios.',
     titleRequired: 'Ponle un título a la tarea',
     titleTooLong: 'El título admite hasta {{task.titleLength}} caracteres',
     notesTooLong: 'Las notas admiten hasta {{task.notesLength, number}} caracteres',
@@ -35,7 +36,7 @@ export const errors: Translations['errors'] = {
     deadlineInPast: 'Elige un plazo futuro',
     deadlineBeforeStart: 'El plazo no puede ser anterior al inicio de la tarea',
     reminderInPast: 'Elige una hora futura para el recordatorio',
-    delayInPast: 'Elige una hora futura',
+    timeInPast: 'Elige una hora futura',
     windowDaysRequired: 'Elige al menos un día',
     windowEndNotAfterStart: 'El final debe ser posterior al inicio',
     estimateRequired: 'Elige una duración',

@@ -23,6 +23,7 @@ export const now: Translations['now'] = {
   empty: {
     title: 'Nada te necesita ahora',
     noTasks: 'Apunta lo que tengas en mente. Onehop elige el orden.',
+    noneReturning: 'Tus tareas pendientes esperan en la Bolsa.',
     nextTask: 'Tu próxima tarea estará lista {{when}}.',
     otherContext_one: 'Hay {{count}} tarea lista en otro contexto.',
     otherContext_other: 'Hay {{count}} tareas listas en otros contextos.',
@@ -55,8 +56,8 @@ export const now: Translations['now'] = {
       age: 'lleva {{duration}} esperando',
       none: 'lista cuando tú quieras',
     },
-    firstPair: '{{main}} y {{second}}',
-    pair: '{{main}}, {{second}}',
+    firstWithFrog: '{{main}} y es una Rana',
+    firstList: 'Primera en la cola: {{list}}',
   },
   score: {
     title: '¿Por qué esta?',
@@ -74,7 +75,8 @@ export const now: Translations['now'] = {
   delay: {
     action: 'Aplazar',
     title: '¿Cuándo la retomas?',
-    afterDeadline: 'Fuera de plazo',
+    willExpire: 'Irá al Taller {{when}}',
+    willDefault: 'Su plan B se aplicará {{when}}',
     thirdDelay: 'Es su tercer aplazamiento, así que irá al Taller a por un plan mejor.',
     movedToRepair: 'Ahora está en el Taller',
   },

@@ -38,7 +38,7 @@ export const repair: Translations['repair'] = {
     type: 'Dale otro tipo de empujón.',
     estimate: '¿Cuánto tardarías en hacer lo justo?',
   },
-  currentValue: 'Ahora: {{value}}',
+  currentValue: 'Hasta ahora: {{value}}',
   noDeadlineYet: 'Aún sin plazo',
   noEstimateYet: 'Aún sin duración',
   bitesDetail: 'Paso a paso',

@@ -6,6 +6,7 @@ export const task: Translations['task'] = {
   delayed: 'Aplazada hasta: {{dateTime}}',
   otherContext: 'Te espera en {{name}}',
   returns: 'Vuelve {{when}}',
+  afterDeadline: 'Fuera de plazo',
   expired: 'Venció {{when}}',
   delayedTimes: 'Aplazada {{count}} veces',
   stalled: 'Lleva {{count}} días parada',

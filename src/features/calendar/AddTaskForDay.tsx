@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useOpenForm } from '@/hooks/useOpenForm';
 
-export function EmptyDay({ dayKey }: { dayKey: string }): ReactElement {
+export function AddTaskForDay({ dayKey }: { dayKey: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const openForm = useOpenForm();

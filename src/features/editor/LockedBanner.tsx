@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { useIsLocked } from '@/hooks/useAccessState';
+
+export function LockedBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useIsLocked()) return null;
+  return (
+    <Banner
+      tone="plain"
+      icon="lock-closed"
+      message={t('now.locked.hint')}
+      action={{ label: t('now.locked.unlock'), onPress: () => router.navigate('/paywall') }}
+    />
+  );
+}
