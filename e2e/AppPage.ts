@@ -119,6 +119,7 @@ export class AppPage {
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     await this.page.mouse.move(start.x, start.y);
     await this.page.mouse.down();
+    await this.page.waitForTimeout(100);
     for (let step = 1; step <= 10; step += 1) {
       await this.page.mouse.move(
         start.x + (offset.x * step) / 10,

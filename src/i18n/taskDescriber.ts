@@ -22,6 +22,10 @@ export function joinDetails(...details: (string | null | undefined | false)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 export function createTaskDescriber(
   t: TFunction,
   formatter: Formatter,
@@ -81,9 +85,12 @@ export function createTaskDescriber(
     },
     describeSize: (task) => {
       if (task.type === 'elephant') {
-        return t('task.biteProgress', { done: countDoneBites(task), count: task.bites.length });
+        return preventLineBreaks(
+          t('task.biteProgress', { done: countDoneBites(task), count: task.bites.length }),
+        );
       }
-      return task.estimateMin === null ? null : formatter.formatDuration(task.estimateMin);
+      if (task.estimateMin === null) return null;
+      return preventLineBreaks(formatter.formatDuration(task.estimateMin));
     },
   };
 }

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import type { BiteInput } from '@/domain/taskInput';
 import type { TaskErrorCode } from '@/domain/validation';
 import { useDependencies } from '@/state/AppContext';
+import { MIN_TOUCH_SIZE } from '@/theme/dimensions';
 
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -50,6 +51,8 @@ export function BiteListField({ bites, error, onChange }: BiteListFieldProps): R
             customHandle
             overDrag="none"
             dragActivationDelay={0}
+            // The default of 5 pt cancels a drag that starts quickly.
+            dragActivationFailOffset={MIN_TOUCH_SIZE}
             activeItemScale={1}
             onDragEnd={({ data }) => onChange(data)}
             renderItem={({ item: bite, index }) => (

@@ -32,7 +32,7 @@ export function DelaySheet({ task, onClose }: { task: Task; onClose: () => void 
   const runTaskAction = useTaskAction();
   const [isPickingTime, setIsPickingTime] = useState(false);
   const presets = getStartPresets(now);
-  // After this delay the task waits in the Repair Shop, so it has no return time.
+
   const isLastDelay = task.delayCount + 1 >= REPAIR_DELAY_COUNT;
   const repairWarning = <Banner tone="plain" icon="build" message={t('now.delay.thirdDelay')} />;
 
@@ -91,9 +91,7 @@ export function DelaySheet({ task, onClose }: { task: Task; onClose: () => void 
             key={id}
             leading={<IconTile icon={PRESET_ICONS[id] ?? 'calendar'} tone="brand" />}
             title={t(`time.presets.${id}`)}
-            value={
-              isLastDelay ? undefined : formatShortDateTime(getNextAvailableTime(task, time), now)
-            }
+            value={formatShortDateTime(getNextAvailableTime(task, time), now)}
             detail={returnsAfterDeadline(time) ? t('task.afterDeadline') : undefined}
             detailColor="orange"
             trailing={null}

@@ -57,8 +57,8 @@ function buildReasonPhrase(t: TFunction, task: Task, now: number, isFirst: boole
   if (!isFirst) return capitalizeFirstLetter(list);
 
   const main = t(`now.reason.first.${mainKey}`, { duration });
-  if (!secondKey) return main;
-  return terms[0] === 'urgency' && secondKey === 'frog'
+  if (secondKey !== 'frog') return main;
+  return terms[0] === 'urgency'
     ? t('now.reason.firstWithFrog', { main })
     : t('now.reason.firstList', { list });
 }

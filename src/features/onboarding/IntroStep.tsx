@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { PageIndicator } from '@/components/pager/PageIndicator';
 import { Pager } from '@/components/pager/Pager';
 import { Screen } from '@/components/Screen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { SCREEN_PADDING, spacing } from '@/theme/dimensions';
 
 import { IntroIllustration, type IntroPageId } from './IntroIllustration';
@@ -17,6 +18,7 @@ const PAGES: { id: IntroPageId }[] = [{ id: 'queue' }, { id: 'types' }, { id: 'r
 export function IntroStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
+  const isCompact = useIsCompactLayout();
   const isLastPage = index === PAGES.length - 1;
 
   return (
@@ -44,7 +46,7 @@ export function IntroStep({ onDone }: { onDone: () => void }): ReactElement {
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
             <StepHeading
               title={t(`onboarding.${id}.title`)}
-              message={t(`onboarding.${id}.message`)}
+              message={isCompact && id === 'types' ? undefined : t(`onboarding.${id}.message`)}
             />
             <View style={styles.illustration}>
               <IntroIllustration pageId={id} />

@@ -5,14 +5,14 @@ import { AppText } from '@/components/AppText';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { spacing } from '@/theme/dimensions';
 
-export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
+export function StepHeading({ title, message }: { title: string; message?: string }): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <View style={styles.heading}>
       <AppText variant={isCompact ? 'sheetTitle' : 'screenTitle'} role="heading">
         {title}
       </AppText>
-      <AppText color="textSecondary">{message}</AppText>
+      {message && <AppText color="textSecondary">{message}</AppText>}
     </View>
   );
 }

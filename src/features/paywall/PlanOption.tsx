@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { RadioMark } from '@/components/RadioMark';
 import { Row } from '@/components/Row';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { TRIAL_DAY_COUNT, type Plan } from '@/services/billing/billing';
 import { radius, spacing } from '@/theme/dimensions';
 import { getOutlinedSurface } from '@/theme/surfaces';
@@ -30,8 +31,14 @@ export function PlanOption({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatPrice } = useFormatter();
+  const isCompact = useIsCompactLayout();
   const name = t(`paywall.plans.${plan.id}.name`);
   const price = t(`paywall.plans.${plan.id}.price`, { price: plan.displayPrice });
+  const monthlyPrice = formatPrice(plan.price / 12, plan.currencyCode);
+  const detail =
+    plan.id === 'yearly'
+      ? t('paywall.plans.monthly.billing', { price: monthlyPrice })
+      : t('paywall.billedMonthly');
   const trialLabel = plan.trialEligible && t('paywall.trialBadge', { days: TRIAL_DAY_COUNT });
 
   return (
@@ -41,13 +48,7 @@ export function PlanOption({
         accessibilityLabel={[name, price, trialLabel].filter(Boolean).join(', ')}
         leading={<RadioMark isSelected={isSelected} />}
         title={name}
-        detail={
-          plan.id === 'yearly'
-            ? t('paywall.plans.monthly.billing', {
-                price: formatPrice(plan.price / 12, plan.currencyCode),
-              })
-            : t('paywall.billedMonthly')
-        }
+        detail={isCompact ? undefined : detail}
         badge={<AppText variant="button">{price}</AppText>}
         trailing={null}
         isSelected={isSelected}

@@ -22,28 +22,27 @@ export function StoreSection(): ReactElement {
     void checkEntitlement();
   }
 
-  switch (plansState.status) {
-    case 'loaded':
-      return <PurchaseForm plans={plansState.plans} />;
-    case 'loading':
-      return (
-        <>
-          <PlanPlaceholder />
-          <PlanPlaceholder />
-          <Button label={t('paywall.contactingStore')} isBusy isDisabled onPress={retryStore} />
-        </>
-      );
-    case 'unreachable':
-      return (
-        <>
-          <Banner
-            tone="plain"
-            icon="cloud-offline"
-            title={t(`paywall.${problem}.title`)}
-            message={t(`paywall.${problem}.message`)}
-          />
-          <Button icon="refresh" label={t('common.retry')} onPress={retryStore} />
-        </>
-      );
+  if (plansState.status === 'loading') {
+    return (
+      <>
+        <PlanPlaceholder />
+        <PlanPlaceholder />
+        <Button label={t('paywall.contactingStore')} isBusy isDisabled onPress={retryStore} />
+      </>
+    );
   }
+  // An unconfirmed subscriber needs a check, not a second purchase.
+  if (plansState.status === 'loaded' && problem !== 'unconfirmed')
+    return <PurchaseForm plans={plansState.plans} />;
+  return (
+    <>
+      <Banner
+        tone="plain"
+        icon="cloud-offline"
+        title={t(`paywall.${problem}.title`)}
+        message={t(`paywall.${problem}.message`)}
+      />
+      <Button icon="refresh" label={t('common.retry')} onPress={retryStore} />
+    </>
+  );
 }
