@@ -9,13 +9,7 @@ import type { RepairFixKind } from '@/domain/repair';
 import type { TaskType } from '@/domain/task';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
-/** A fix with a longer form gets a lower scene. */
-const SCENE_HEIGHTS: Record<RepairFixKind, number> = {
-  deadline: 112,
-  type: 112,
-  bites: 170,
-  estimate: 200,
-};
+const SCENE_HEIGHTS = { longForm: 120, shortForm: 200 };
 
 interface FixHeadingProps {
   kind: RepairFixKind;
@@ -28,13 +22,18 @@ export function FixHeading({ kind, title, type }: FixHeadingProps): ReactElement
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
 
+  const hasLongForm = kind === 'deadline' || type === 'elephant' || type === 'orange';
   const prompt = t(`repair.prompts.${kind}`);
   if (isCompact) {
     return <CharacterCard character={type} tone={type} title={title} message={prompt} />;
   }
 
   return (
-    <SceneCard character={type} tone={type} sceneHeight={SCENE_HEIGHTS[kind]}>
+    <SceneCard
+      character={type}
+      tone={type}
+      sceneHeight={hasLongForm ? SCENE_HEIGHTS.longForm : SCENE_HEIGHTS.shortForm}
+    >
       <View>
         <AppText variant="sheetTitle">{title}</AppText>
         <AppText color="textSecondary">{prompt}</AppText>

@@ -98,7 +98,7 @@ export const now: Translations['now'] = {
     stopped: 'Gestoppt. Der Anfang zählt trotzdem.',
     finished: 'Das waren 2 Minuten',
     finishedHint: 'Fertig? Tippe auf Erledigt. Es zählt so oder so.',
-    keepGoing: 'Weitermachen',
+    keepGoing: 'Weiter',
     completed: 'Ein Frosch weniger',
     convertDetail: 'Sie ist klein. Frösche rücken nach vorn.',
     converted: 'Jetzt ein Frosch',
