@@ -32,8 +32,9 @@ export function StoreSection(): ReactElement {
     );
   }
   // An unconfirmed subscriber needs a check, not a second purchase.
-  if (plansState.status === 'loaded' && problem !== 'unconfirmed')
+  if (plansState.status === 'loaded' && problem !== 'unconfirmed') {
     return <PurchaseForm plans={plansState.plans} />;
+  }
   return (
     <>
       <Banner
