@@ -61,8 +61,8 @@ describe('describeDeadline', () => {
 describe('describeSize', () => {
   it.each([
     [null, buildTask()],
-    ['10 min', buildTask({ estimateMin: 10 })],
-    ['1 of 3 bites', buildElephant({ doneCount: 1, estimateMin: 10 })],
+    ['10\u00a0min', buildTask({ estimateMin: 10 })],
+    ['1\u00a0of\u00a03\u00a0bites', buildElephant({ doneCount: 1, estimateMin: 10 })],
   ])('returns %p', (expectedText, task) => {
     expect(describeSize(task)).toBe(expectedText);
   });

@@ -3,7 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { completeTask, removeTask } from '@/domain/taskActions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { buildElephant, buildOrange, buildTask, NOW } from '@test/builders';
-import { advanceTimers, enterText, getCardTitle, pressButton, pressTab } from '@test/interactions';
+import {
+  advanceTimers,
+  enterText,
+  getCardTitle,
+  getToast,
+  pressButton,
+  pressTab,
+} from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 async function openEditor(task, now = NOW) {
