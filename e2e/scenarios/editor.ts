@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-export const newTask: Scenario = async (app, saveScreenshot) => {
+export const captureNewTask: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.pressControl(t('editor.newTask'));
@@ -34,7 +34,7 @@ export const newTask: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('editor-discard');
 };
 
-export const editTask: Scenario = async (app, saveScreenshot) => {
+export const captureEditTask: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.openTab('bag');

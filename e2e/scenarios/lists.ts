@@ -2,7 +2,7 @@ import { BAG_SEGMENTS } from '@/domain/bag';
 
 import type { Scenario } from './scenario';
 
-export const bag: Scenario = async (app, saveScreenshot) => {
+export const captureBag: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   for (const [dataSet, suffix] of [
     ['No tasks', '-empty'],
@@ -21,7 +21,7 @@ export const bag: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('bag-no-results');
 };
 
-export const calendar: Scenario = async (app, saveScreenshot) => {
+export const captureCalendar: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.openTab('calendar');

@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-export const nowCards: Scenario = async (app, saveScreenshot) => {
+export const captureNowCards: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await saveScreenshot('now-frog');
@@ -26,7 +26,7 @@ export const nowCards: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('now-notice-context');
 };
 
-export const nowDelays: Scenario = async (app, saveScreenshot) => {
+export const captureNowDelays: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('No tasks');
   await saveScreenshot('now-empty');
@@ -44,7 +44,7 @@ export const nowDelays: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('now-empty-repair');
 };
 
-export const nowFrog: Scenario = async (app, saveScreenshot) => {
+export const captureNowFrog: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.pressControl(t('now.delay.action'));
@@ -65,7 +65,7 @@ export const nowFrog: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('error-database');
 };
 
-export const longText: Scenario = async (app, saveScreenshot) => {
+export const captureLongText: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Longest text');
   await app.pressControl(t('now.context.current', { name: t('common.anywhere') }));

@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-export const repairFixes: Scenario = async (app, saveScreenshot) => {
+export const captureRepairFixes: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.openTab('repair');

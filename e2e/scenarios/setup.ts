@@ -1,6 +1,6 @@
 import type { Scenario } from './scenario';
 
-export const onboarding: Scenario = async (app, saveScreenshot) => {
+export const captureOnboarding: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   for (const name of ['queue', 'types', 'repair']) {
     await saveScreenshot(`onboarding-${name}`);
@@ -19,7 +19,7 @@ export const onboarding: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('paywall-success');
 };
 
-export const paywall: Scenario = async (app, saveScreenshot) => {
+export const capturePaywall: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.runDevCommand('Expire');
@@ -40,7 +40,7 @@ export const paywall: Scenario = async (app, saveScreenshot) => {
   }
 };
 
-export const paywallOffline: Scenario = async (app, saveScreenshot) => {
+export const capturePaywallOffline: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('offline', 'radio');
   await app.pressControl(t('onboarding.skip'));
@@ -58,7 +58,7 @@ export const paywallOffline: Scenario = async (app, saveScreenshot) => {
   await saveScreenshot('paywall-loading');
 };
 
-export const settings: Scenario = async (app, saveScreenshot) => {
+export const captureSettings: Scenario = async (app, saveScreenshot) => {
   const { t } = app;
   await app.runDevCommand('Sample week');
   await app.runDevCommand('Deny exact alarms');
