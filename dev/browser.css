@@ -12,3 +12,6 @@ textarea {
 [dir='auto'] {
   min-width: 0;
 }
+[dir='auto'][aria-hidden='true'] {
+  min-width: auto;
+}

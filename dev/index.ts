@@ -5,8 +5,12 @@ import { Platform } from 'react-native';
 
 import './browser.css';
 import { DevRoot } from './DevRoot';
+import { emulateReturnKey } from './emulateReturnKey';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
-if (Platform.OS === 'web') suppressClickAfterDrag();
+if (Platform.OS === 'web') {
+  suppressClickAfterDrag();
+  emulateReturnKey();
+}
 
 registerRootComponent(DevRoot);

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { defineFlow } from './defineFlow';
 
 defineFlow('keeps an edit when the second tap on Save lands on Undo', async (app) => {
@@ -25,3 +27,14 @@ defineFlow(
   },
   { phone: '320x568' },
 );
+
+defineFlow('moves to the next option on Return', async (app) => {
+  await app.runDevCommand('No tasks');
+  await app.pressControl('New task');
+  await app.pressControl('Orange', 'radio');
+  await app.fillField('Option 1', 'Keep');
+
+  await app.page.keyboard.type('\nCancel');
+
+  assert.equal(await app.findControl('Option 2', 'textbox').inputValue(), 'Cancel');
+});

@@ -14,7 +14,5 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): ReactElement {
   const colors = useColors();
-  return (
-    <Ionicons name={name} size={size} color={colors[color]} aria-hidden style={{ flexShrink: 0 }} />
-  );
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }

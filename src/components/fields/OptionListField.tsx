@@ -35,9 +35,7 @@ export function OptionListField({ options, error, onChange }: OptionListFieldPro
     else Keyboard.dismiss();
   }
 
-  function changeLabel(index: number, text: string): void {
-    if (text.endsWith('\n')) focusNextOption(index);
-    const label = text.replace(/\n$/, '');
+  function changeLabel(index: number, label: string): void {
     onChange(
       options.map((option, position) => (position === index ? { ...option, label } : option)),
     );
