@@ -24,6 +24,9 @@ export const capturePaywall: Scenario = async (app, saveScreenshot) => {
   await app.runDevCommand('Sample week');
   await app.runDevCommand('Expire');
   await saveScreenshot('now-locked');
+  await app.findCurrentCard().getByTestId('task-title').click();
+  await app.waitUntilSettled();
+  await saveScreenshot('editor-locked');
   await app.pressControl(t('now.locked.unlock'));
   await app.pressControl(t('paywall.restore'));
   await saveScreenshot('paywall-nothing-to-restore');
