@@ -32,15 +32,17 @@ export function startAppLifecycle(
     scheduleMinuteRefresh();
   }
 
-  function refreshAllStores(): void {
-    void refreshTasks();
+  function handleActivation(): void {
     void refreshDeviceState();
     void checkEntitlement();
     scheduleMinuteRefresh();
   }
 
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') refreshAllStores();
+    if (status === 'active') {
+      void refreshTasks();
+      handleActivation();
+    }
     if (status === 'background') {
       clearTimeout(timeoutId);
       // Clearing the selection on foreground instead could override a notification or widget tap.
@@ -50,7 +52,8 @@ export function startAppLifecycle(
   const unsubscribeFromBilling = billing.subscribeToEntitlementChanges(
     () => void checkEntitlement(),
   );
-  refreshAllStores();
+  // `loadTasks` has just refreshed the tasks.
+  handleActivation();
 
   return () => {
     appStateSubscription.remove();

@@ -34,10 +34,12 @@ export function PlanOption({
   const isCompact = useIsCompactLayout();
   const name = t(`paywall.plans.${plan.id}.name`);
   const price = t(`paywall.plans.${plan.id}.price`, { price: plan.displayPrice });
-  const monthlyPrice = formatPrice(plan.price / 12, plan.currencyCode);
+
   const detail =
     plan.id === 'yearly'
-      ? t('paywall.plans.monthly.billing', { price: monthlyPrice })
+      ? t('paywall.plans.monthly.billing', {
+          price: formatPrice(plan.price / 12, plan.currencyCode),
+        })
       : t('paywall.billedMonthly');
   const trialLabel = plan.trialEligible && t('paywall.trialBadge', { days: TRIAL_DAY_COUNT });
 
