@@ -13,7 +13,7 @@ interface RowProps {
   detail?: string;
   detailColor?: ColorName;
   value?: string;
-  /** Stands where `value` does. */
+  /** Rendered after `value`, and wraps with it. */
   badge?: ReactNode;
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. */

@@ -1,5 +1,5 @@
 import { getAvailability, getNextAvailableTime, type QueueQuery } from './availability';
-import { compareByDeadline, rankTasks } from './queue';
+import { compareByDeadline, compareByTime, rankTasks, type TimedTask } from './queue';
 import { getSearchTerms, matchesSearchQuery } from './search';
 import type { Task } from './task';
 import { getDayKey, getWallClock } from './time';
@@ -59,7 +59,7 @@ export function buildBagGroups(
 /** Groups the unavailable tasks by the day on which they return; the rest by what hides them. */
 function groupQueuedTasks(openTasks: readonly Task[], query: QueueQuery): BagGroup[] {
   const wallClock = getWallClock(query.now);
-  const returningTasks: { task: Task; time: number }[] = [];
+  const returningTasks: TimedTask[] = [];
   const hiddenTasks = { otherContext: [] as Task[], inRepair: [] as Task[] };
   for (const task of openTasks) {
     const availability = getAvailability(task, query, wallClock);
@@ -68,9 +68,7 @@ function groupQueuedTasks(openTasks: readonly Task[], query: QueueQuery): BagGro
       hiddenTasks[availability].push(task);
     } else returningTasks.push({ task, time: getNextAvailableTime(task, query.now) });
   }
-  returningTasks.sort(
-    (first, second) => first.time - second.time || compareByDeadline(first.task, second.task),
-  );
+  returningTasks.sort(compareByTime);
 
   return [
     ...groupByDay(returningTasks),
@@ -82,7 +80,7 @@ function groupQueuedTasks(openTasks: readonly Task[], query: QueueQuery): BagGro
 }
 
 /** `entries` must be sorted by `time`, in either direction. */
-function groupByDay(entries: { task: Task; time: number }[]): BagGroup[] {
+function groupByDay(entries: TimedTask[]): BagGroup[] {
   const groups: BagGroup[] = [];
   for (const { task, time } of entries) {
     const dayKey = getDayKey(time);

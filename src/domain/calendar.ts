@@ -1,5 +1,5 @@
 import { getNextAvailableTime } from './availability';
-import { compareByDeadline } from './queue';
+import { compareByTime, type TimedTask } from './queue';
 import { isInRepair, type Task } from './task';
 import { getDayKey, hasPassed } from './time';
 
@@ -7,10 +7,8 @@ export const CALENDAR_EVENT_KINDS = ['deadline', 'available', 'reminder'] as con
 
 export type CalendarEventKind = (typeof CALENDAR_EVENT_KINDS)[number];
 
-interface CalendarEvent {
-  task: Task;
+interface CalendarEvent extends TimedTask {
   kind: CalendarEventKind;
-  time: number;
 }
 
 /** One task on one day, with its events of that day in time order. */
@@ -32,9 +30,10 @@ export function buildCalendarDays(
 ): Map<string, CalendarEntry[]> {
   const eventsByDay = groupEventsByDay(openTasks, startTime, endTime, now);
   return new Map(
-    [...eventsByDay]
-      .sort(([firstDayKey], [secondDayKey]) => (firstDayKey < secondDayKey ? -1 : 1))
-      .map(([dayKey, events]) => [dayKey, buildDayEntries(dayKey, events.sort(compareByTime))]),
+    [...eventsByDay].map(([dayKey, events]) => [
+      dayKey,
+      buildDayEntries(dayKey, events.sort(compareByTime)),
+    ]),
   );
 }
 
@@ -79,10 +78,6 @@ function buildDayEntries(dayKey: string, sortedEvents: readonly CalendarEvent[])
     else entriesByTask.set(task, { id: idPrefix + task.id, task, events: [event] });
   }
   return [...entriesByTask.values()];
-}
-
-function compareByTime(first: CalendarEvent, second: CalendarEvent): number {
-  return first.time - second.time || compareByDeadline(first.task, second.task);
 }
 
 function getEventTime(task: Task, kind: CalendarEventKind, now: number): number | null {

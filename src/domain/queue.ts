@@ -51,3 +51,13 @@ export function getQueuePosition(
   const index = rankTasks([...otherTasks, task], query).indexOf(task);
   return index === -1 ? null : index + 1;
 }
+
+export interface TimedTask {
+  task: Task;
+  time: number;
+}
+
+/** Earlier `time` first, with the queue's tie-break order. */
+export function compareByTime(first: TimedTask, second: TimedTask): number {
+  return first.time - second.time || compareByDeadline(first.task, second.task);
+}

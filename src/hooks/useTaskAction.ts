@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/domain/task';
 import { getFirstError } from '@/domain/validation';
+import { openPaywall } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { useStores } from '@/state/AppContext';
 import type { ActionResult } from '@/state/tasks/actionResult';
@@ -32,7 +32,7 @@ export function useTaskAction(): RunTaskAction {
 
   function presentResult(result: ActionResult, { getMessage, onSaved }: TaskActionOptions): void {
     if (result.status === 'locked') {
-      router.navigate('/paywall');
+      openPaywall();
     } else if (result.status === 'saved') {
       const { task, previous } = result;
       if (ui.getState().selectedTaskId !== task.id) ui.getState().selectTask(null);

@@ -4,3 +4,7 @@ import { router } from 'expo-router';
 export function openTaskEditor(taskId: string): void {
   router.navigate({ pathname: '/task/[taskId]', params: { taskId } });
 }
+
+export function openPaywall(): void {
+  router.navigate('/paywall');
+}

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { useIsLocked } from '@/hooks/useAccessState';
+import { openPaywall } from '@/services/navigation';
 
 export function LockedBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function LockedBanner(): ReactElement | null {
       tone="plain"
       icon="lock-closed"
       message={t('now.locked.hint')}
-      action={{ label: t('now.locked.unlock'), onPress: () => router.navigate('/paywall') }}
+      action={{ label: t('now.locked.unlock'), onPress: openPaywall }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { Task } from '@/domain/task';
 import { useIsLocked } from '@/hooks/useAccessState';
+import { openPaywall } from '@/services/navigation';
 import { SCREEN_PADDING } from '@/theme/dimensions';
 
 interface ActionBarProps {
@@ -26,11 +26,7 @@ export function ActionBar({ task, onDelay, onDecide, onDone }: ActionBarProps): 
         <AppText variant="detail" color="textSecondary" isCentered>
           {t('now.locked.hint')}
         </AppText>
-        <Button
-          icon="lock-open"
-          label={t('now.locked.unlock')}
-          onPress={() => router.navigate('/paywall')}
-        />
+        <Button icon="lock-open" label={t('now.locked.unlock')} onPress={openPaywall} />
       </View>
     );
   }
@@ -45,6 +41,7 @@ export function ActionBar({ task, onDelay, onDecide, onDone }: ActionBarProps): 
       />
       {task.type === 'orange' ? (
         <Button
+          // A separate instance, so that the second tap of a double tap on Done is ignored.
           key="decide"
           icon="git-branch-outline"
           label={t('now.decide.action')}

@@ -14,6 +14,7 @@ import { useCompletedCounts } from '@/hooks/useCompletedCounts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useQueueQuery } from '@/hooks/useQueueQuery';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { openPaywall } from '@/services/navigation';
 import { useTaskStore } from '@/state/AppContext';
 
 export function EmptyQueue(): ReactElement {
@@ -70,12 +71,7 @@ export function EmptyQueue(): ReactElement {
       )}
       {action && <Button variant="outline" size="small" {...action} />}
       {isLocked ? (
-        <Button
-          size="wide"
-          icon="lock-open"
-          label={t('now.locked.unlock')}
-          onPress={() => router.navigate('/paywall')}
-        />
+        <Button size="wide" icon="lock-open" label={t('now.locked.unlock')} onPress={openPaywall} />
       ) : (
         <Button
           size="wide"

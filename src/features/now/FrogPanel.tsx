@@ -18,7 +18,13 @@ import { useStartFrogTimer } from './useStartFrogTimer';
 
 const FINISHED_STATE_DURATION_MS = HOUR_MS;
 
-export function FrogPanel({ task, onMoveOn }: { task: Task; onMoveOn: () => void }): ReactElement {
+export function FrogPanel({
+  task,
+  onShowNextTask,
+}: {
+  task: Task;
+  onShowNextTask: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
@@ -37,7 +43,7 @@ export function FrogPanel({ task, onMoveOn }: { task: Task; onMoveOn: () => void
         endTime={endTime}
         onStop={() => stopTimer(() => setWasStopped(true))}
         onRestart={startTimer}
-        onMoveOn={() => stopTimer(onMoveOn)}
+        onShowNextTask={() => stopTimer(onShowNextTask)}
       />
     );
   }

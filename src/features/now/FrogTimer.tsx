@@ -22,10 +22,15 @@ interface FrogTimerProps {
   endTime: number;
   onStop: () => void;
   onRestart: () => void;
-  onMoveOn: () => void;
+  onShowNextTask: () => void;
 }
 
-export function FrogTimer({ endTime, onStop, onRestart, onMoveOn }: FrogTimerProps): ReactElement {
+export function FrogTimer({
+  endTime,
+  onStop,
+  onRestart,
+  onShowNextTask,
+}: FrogTimerProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   // The limit applies when the phone's clock was set back after the start.
@@ -54,7 +59,7 @@ export function FrogTimer({ endTime, onStop, onRestart, onMoveOn }: FrogTimerPro
             variant="surface"
             size="small"
             label={t('now.enoughForNow')}
-            onPress={onMoveOn}
+            onPress={onShowNextTask}
             style={styles.choice}
           />
         </ChipGroup>

@@ -11,10 +11,10 @@ import { CardPanel } from './CardPanel';
 
 export function NextBitePanel({
   task,
-  onMoveOn,
+  onShowNextTask,
 }: {
   task: Task;
-  onMoveOn?: () => void;
+  onShowNextTask?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const doneCount = countDoneBites(task);
@@ -27,12 +27,12 @@ export function NextBitePanel({
         {getNextBite(task)?.title}
       </AppText>
       <ProgressBar value={doneCount} total={task.bites.length} tone="elephant" />
-      {onMoveOn && (
+      {onShowNextTask && (
         <Button
           variant="surface"
           size="small"
           label={t('now.enoughForNow')}
-          onPress={onMoveOn}
+          onPress={onShowNextTask}
           style={styles.button}
         />
       )}

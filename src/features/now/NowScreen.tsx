@@ -33,8 +33,8 @@ export function NowScreen(): ReactElement {
         isFirst={task === rankedTasks[0]}
         isCompleted={task === exitingTask}
         isAfterBite={task.id === lastBiteTaskId && rankedTasks.length > 1}
-        onMoveOn={() => selectIndex(selectedIndex + 1)}
-        onExplain={() => setSheetRequest({ kind: 'score', taskId: task.id })}
+        onShowNextTask={() => selectIndex(selectedIndex + 1)}
+        onShowScore={() => setSheetRequest({ kind: 'score', taskId: task.id })}
       />
     );
   }
@@ -84,6 +84,6 @@ export function NowScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   queue: { flex: 1 },
-  // The indicator's touch target is taller than the gap that it stands in.
+  // The indicator's touch target overlaps the card and the action bar.
   indicator: { justifyContent: 'center', minHeight: spacing.xxxl, marginVertical: -spacing.sm },
 });

@@ -20,8 +20,8 @@ interface TaskCardProps {
   isCompleted: boolean;
   /** Offers "Enough for now" on an Elephant. */
   isAfterBite: boolean;
-  onMoveOn: () => void;
-  onExplain: () => void;
+  onShowNextTask: () => void;
+  onShowScore: () => void;
 }
 
 export function TaskCard({
@@ -29,8 +29,8 @@ export function TaskCard({
   isFirst,
   isCompleted,
   isAfterBite,
-  onMoveOn,
-  onExplain,
+  onShowNextTask,
+  onShowScore,
 }: TaskCardProps): ReactElement {
   const styles = useStyles();
   const padding = useIsCompactLayout() ? 14 : spacing.xl;
@@ -39,13 +39,13 @@ export function TaskCard({
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <TaskSummary task={task} isCompleted={isCompleted} horizontalPadding={padding} />
         <View style={[styles.panel, { paddingHorizontal: padding }]}>
-          {task.type === 'frog' && <FrogPanel task={task} onMoveOn={onMoveOn} />}
+          {task.type === 'frog' && <FrogPanel task={task} onShowNextTask={onShowNextTask} />}
           {task.type === 'elephant' && (
-            <NextBitePanel task={task} onMoveOn={isAfterBite ? onMoveOn : undefined} />
+            <NextBitePanel task={task} onShowNextTask={isAfterBite ? onShowNextTask : undefined} />
           )}
           {task.type === 'orange' && <FallbackPanel task={task} />}
         </View>
-        <ReasonRow task={task} isFirst={isFirst} onPress={onExplain} />
+        <ReasonRow task={task} isFirst={isFirst} onPress={onShowScore} />
       </ScrollView>
     </View>
   );

@@ -43,7 +43,7 @@ export function PaywallOffer(): ReactElement {
           tone="frog"
           style={[styles.scene, { minHeight: Math.max(MIN_LANDSCAPE_HEIGHT, 2 * insets.top) }]}
         />
-        <View style={styles.pitch}>
+        <View style={styles.description}>
           <AppText variant={isCompact ? 'sheetTitle' : 'screenTitle'} role="heading" isCentered>
             {t('paywall.title')}
           </AppText>
@@ -61,7 +61,7 @@ export function PaywallOffer(): ReactElement {
             onPress={restorePurchases}
           />
         </LegalLinks>
-        {isCompact && <View style={styles.pitch}>{benefitList}</View>}
+        {isCompact && <View style={styles.description}>{benefitList}</View>}
       </ScrollView>
       <View style={[styles.closeButton, { top: insets.top }]}>
         <CloseButton />
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { flexGrow: 1 },
   scene: { flexGrow: 1, borderBottomLeftRadius: radius.hero, borderBottomRightRadius: radius.hero },
-  pitch: {
+  description: {
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: SCREEN_PADDING,

@@ -14,7 +14,7 @@ import { usePlans } from './usePlans';
 export function StoreSection(): ReactElement {
   const { t } = useTranslation();
   const { plansState, reloadPlans } = usePlans();
-  const problem = useAccessState() === 'unconfirmed' ? 'unconfirmed' : 'unreachable';
+  const errorKind = useAccessState() === 'unconfirmed' ? 'unconfirmed' : 'unreachable';
   const checkEntitlement = useEntitlementStore((state) => state.checkEntitlement);
 
   function retryStore(): void {
@@ -32,7 +32,7 @@ export function StoreSection(): ReactElement {
     );
   }
   // An unconfirmed subscriber needs a check, not a second purchase.
-  if (plansState.status === 'loaded' && problem !== 'unconfirmed') {
+  if (plansState.status === 'loaded' && errorKind !== 'unconfirmed') {
     return <PurchaseForm plans={plansState.plans} />;
   }
   return (
@@ -40,8 +40,8 @@ export function StoreSection(): ReactElement {
       <Banner
         tone="plain"
         icon="cloud-offline"
-        title={t(`paywall.${problem}.title`)}
-        message={t(`paywall.${problem}.message`)}
+        title={t(`paywall.${errorKind}.title`)}
+        message={t(`paywall.${errorKind}.message`)}
       />
       <Button icon="refresh" label={t('common.retry')} onPress={retryStore} />
     </>

@@ -13,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useTaskAction } from '@/hooks/useTaskAction';
 import { useTaskDescriber } from '@/hooks/useTaskDescriber';
+import { joinDetails } from '@/i18n/taskDescriber';
 import { playSuccessHaptic } from '@/services/haptics';
 
 import { FIX_APPEARANCE } from './fixAppearance';
@@ -54,7 +55,7 @@ export function FixListSheet({ task, onClose }: { task: Task; onClose: () => voi
   return (
     <Sheet
       title={task.title}
-      subtitle={`${reason} · ${t(`repair.advice.${suggestedFix}`)}`}
+      subtitle={joinDetails(reason, t(`repair.advice.${suggestedFix}`))}
       onClose={onClose}
     >
       <RowGroup>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { PRODUCT_IDS } from '@/services/billing/billing';
+import { openPaywall } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { useDependencies, useEntitlementStore } from '@/state/AppContext';
 
@@ -55,7 +55,7 @@ export function SubscriptionSection(): ReactElement {
             leading={<IconTile icon="lock-closed" tone="plain" />}
             title={t(`settings.subscription.${accessState}`)}
             detail={t('now.locked.hint')}
-            onPress={() => router.navigate('/paywall')}
+            onPress={openPaywall}
           />
         )}
         <Row

@@ -29,7 +29,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <>
-      <View style={[styles.backing, { height: bottom + TAB_BAR_HEIGHT / 2 }]} />
+      <View style={[styles.background, { height: bottom + TAB_BAR_HEIGHT / 2 }]} />
       <View role="tablist" style={[styles.bar, { bottom }]}>
         <TabButton icon="sunny" label={t('common.tabs.now')} {...getTabProps('index')} />
         <TabButton icon="bag-handle" label={t('common.tabs.bag')} {...getTabProps('bag')} />
@@ -54,7 +54,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   // Hides the content that scrolls past the bar.
-  backing: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
+  background: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.canvas,
+  },
   bar: {
     ...getOutlinedSurface(colors, radius.pill),
     ...getFloatingShadow(colors),

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useAccessState } from '@/hooks/useAccessState';
+import { openPaywall } from '@/services/navigation';
 import { useEntitlementStore } from '@/state/AppContext';
 
 /** Opens the paywall once when the app starts locked, and so also directly after onboarding. */
@@ -15,6 +15,6 @@ export function useLaunchPaywall(): void {
     const canDecide = accessState === 'inactive' || isFirstCheckSettled;
     if (isDecidedRef.current || !canDecide) return;
     isDecidedRef.current = true;
-    if (accessState !== 'entitled') router.navigate('/paywall');
+    if (accessState !== 'entitled') openPaywall();
   }, [accessState, isFirstCheckSettled]);
 }
